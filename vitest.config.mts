@@ -1,0 +1,30 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const folder = (name: string): string => fileURLToPath(new URL(name, import.meta.url));
+
+export default defineConfig({
+  resolve: { alias: { "@shared": folder("shared"), "@": folder("client") } },
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: "unit", include: ["tests/unit/**/*.test.ts"] } },
+      {
+        extends: true,
+        test: {
+          name: "embedded",
+          include: ["tests/integration/*.test.ts", "tests/integration/embedded/*.test.ts"],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: "postgres",
+          include: ["tests/integration/*.test.ts", "tests/integration/postgres/*.test.ts"],
+          globalSetup: "tests/support/postgres-setup.ts",
+        },
+      },
+    ],
+  },
+});
