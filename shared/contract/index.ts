@@ -1,0 +1,20 @@
+import { accountRoutes } from "./account";
+import { bidRoutes } from "./bids";
+import { geoRoutes } from "./geo";
+import { jobRoutes } from "./jobs";
+import { notificationRoutes } from "./notifications";
+import { photoRoutes } from "./photos";
+import { requestRoutes } from "./requests";
+import { serviceRoutes } from "./service";
+
+/** Every route. The server's validation, the app's types and /openapi.json all come from here. */
+export const routes = {
+  ...accountRoutes,
+  ...geoRoutes,
+  ...photoRoutes,
+  ...requestRoutes,
+  ...bidRoutes,
+  ...jobRoutes,
+  ...notificationRoutes,
+  ...serviceRoutes,
+};

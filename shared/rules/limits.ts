@@ -1,0 +1,33 @@
+import { DAY, MINUTE, SECOND } from "./time";
+
+/** Every number that a rule depends on. Durations are in milliseconds. */
+export const LIMITS = {
+  pickupLead: 15 * MINUTE,
+  biddingLead: 10 * MINUTE,
+  closingReminder: 10 * MINUTE,
+  minRouteMetres: 50,
+  maxAmount: 10_000_000,
+  maxWeightKg: 50_000,
+  descriptionLength: 300,
+  addressLength: 300,
+  nameLength: 100,
+  noteLength: 500,
+  activeJobs: 5,
+  codeTries: 5,
+  codeLock: 10 * MINUTE,
+  recordedOfflineAfter: 2 * MINUTE,
+  ratingWindow: 14 * DAY,
+  pingInterval: 30 * SECOND,
+  pingMetres: 100,
+  pingBatch: 500,
+  pingClockLead: 5 * MINUTE,
+  pingRetention: 30 * DAY,
+  staleLocation: 3 * MINUTE,
+  batchRows: 2000,
+  importBytes: 5 * 1024 * 1024,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 64_000_000,
+  photoEdge: 1600,
+  pageSize: 20,
+  maxPageSize: 100,
+} as const;

@@ -1,0 +1,19 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from "libphonenumber-js/min";
+import type { Reading } from "./problems";
+
+/** Reads any usual spelling as E.164. A national number is taken to be in `country` (ISO alpha-2). */
+export function readPhone(typed: string, country: string): Reading<string> {
+  const spelled = typed.trim();
+  if (!spelled) return { problem: "Enter a phone number." };
+  const home = isSupportedCountry(country) ? country : undefined;
+  // People write 00 for "abroad" even where the exit code is another, and spreadsheets drop the plus.
+  const readings = [spelled, spelled.replace(/^(00)?(?=[1-9])/, "+")].map((candidate) =>
+    parsePhoneNumberFromString(candidate, home),
+  );
+  const [asTyped, asInternational] = readings;
+  // `isValid` alone would refuse ranges that are new or set aside for fiction.
+  const phone = asTyped?.isPossible() ? asTyped : asInternational?.isValid() ? asInternational : undefined;
+  return phone
+    ? { value: phone.number }
+    : { problem: "That is not a whole phone number. For another country, start with + and its code." };
+}

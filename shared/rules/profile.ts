@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { ROLES, type Role } from "./lifecycle";
+import { LIMITS } from "./limits";
+import type { Problems } from "./problems";
+import { e164, text } from "./text";
+
+export const VEHICLES = ["bike", "car", "van", "truck"] as const;
+export type Vehicle = (typeof VEHICLES)[number];
+
+export const email = z
+  .string({ error: "Enter your e-mail address." })
+  .trim()
+  .toLowerCase()
+  .max(254, { error: "Use at most 254 characters.", abort: true })
+  .regex(/^[^\s@\0\ud800-\udfff]+@[^\s@.\0\ud800-\udfff]+(\.[^\s@.\0\ud800-\udfff]+)+$/u, {
+    error: "Enter an e-mail address like name@example.com.",
+  });
+
+/** bcrypt ignores whatever follows its 72nd byte. */
+const PASSWORD_BYTES = 72;
+
+export const password = z
+  .string({ error: "Enter your password." })
+  .min(1, "Enter your password.")
+  .refine((value) => new TextEncoder().encode(value).length <= PASSWORD_BYTES, {
+    error: `A password can be at most ${PASSWORD_BYTES} bytes long: fewer characters outside English.`,
+  });
+
+export const newPassword = password.min(8, "Use at least 8 characters.");
+
+/** Region names only: PostgreSQL and Intl read an offset such as "+02:00" with opposite signs. */
+function isTimeZone(name: string): boolean {
+  try {
+    return (
+      /^(UTC|[A-Z]\w+\/[\w/+-]+)$/.test(name) && Boolean(new Intl.DateTimeFormat("en", { timeZone: name }))
+    );
+  } catch {
+    return false;
+  }
+}
+
+export const profileFields = z.object({
+  role: z.enum(ROLES, { error: "Choose Vendor or Operator." }),
+  display_name: text(LIMITS.nameLength, "Enter your name."),
+  business_name: text(LIMITS.nameLength, "Enter your business or fleet name."),
+  phone: e164,
+  base_city: text(LIMITS.nameLength, "Enter your base city."),
+  vehicle_type: z.enum(VEHICLES, { error: "Choose bike, car, van or truck." }).nullish(),
+  time_zone: z.string().trim().refine(isTimeZone, "Enter a time zone like Europe/London.").optional(),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, "Enter a three-letter currency code, like GBP.")
+    .optional(),
+});
+
+export function profileProblems(profile: { role?: Role; vehicle_type?: Vehicle | null }): Problems {
+  return profile.role === "operator" && !profile.vehicle_type ? { vehicle_type: "Choose your vehicle." } : {};
+}
