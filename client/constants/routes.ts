@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+
+type ById = { id: string };
+
+export type TabParams = {
+  Requests: undefined;
+  Post: { again?: string } | undefined;
+  Marketplace: undefined;
+  MyBids: undefined;
+  Jobs: undefined;
+  Metrics: undefined;
+  Account: undefined;
+};
+
+/** Params travel in the address on the web, so each is a string. */
+export type StackParams = {
+  SignIn: undefined;
+  SignUp: undefined;
+  RoleSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  VendorRequest: ById;
+  EditRequest: ById;
+  Import: undefined;
+  Tracking: ById;
+  OperatorRequest: ById;
+  JobRun: ById;
+  Record: ById;
+  Rate: ById;
+  MetricRows: undefined;
+  Alerts: undefined;
+  EditProfile: undefined;
+  ChangePassword: undefined;
+};
+
+export type ScreenParams = TabParams & StackParams;
+
+export const ROLE_TABS = {
+  vendor: ["Requests", "Post", "Metrics", "Account"],
+  operator: ["Marketplace", "MyBids", "Jobs", "Metrics", "Account"],
+} as const satisfies Record<string, (keyof TabParams)[]>;

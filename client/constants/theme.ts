@@ -1,0 +1,123 @@
+import { Platform, type TextStyle } from "react-native";
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+
+export const radius = { roomy: 32, card: 20, control: 16, full: 999 } as const;
+
+export const sizes = {
+  /** The least height and width of anything tappable. */
+  touch: 44,
+  input: 48,
+  button: 52,
+  header: 56,
+  sidebar: 240,
+  /** From this window width the tabs become a sidebar. */
+  wideFrom: 768,
+} as const;
+
+/** The widest that a centred column of content grows. */
+export const columns = { narrow: 432, regular: 760, full: 1200 } as const;
+export type Column = keyof typeof columns;
+
+export const monospace = Platform.select({ ios: "Menlo", default: "monospace" });
+
+export const typography = {
+  display: { fontSize: 32, lineHeight: 40, fontWeight: "700" },
+  title: { fontSize: 24, lineHeight: 32, fontWeight: "700" },
+  step: { fontSize: 22, lineHeight: 30, fontWeight: "700" },
+  figure: { fontSize: 20, lineHeight: 28, fontWeight: "700" },
+  heading: { fontSize: 17, lineHeight: 24, fontWeight: "600" },
+  strong: { fontSize: 16, lineHeight: 24, fontWeight: "600" },
+  body: { fontSize: 16, lineHeight: 24 },
+  label: { fontSize: 15, lineHeight: 22, fontWeight: "600" },
+  small: { fontSize: 14, lineHeight: 20 },
+  caption: { fontSize: 12, lineHeight: 18 },
+  mono: { fontSize: 12, lineHeight: 18, fontFamily: monospace },
+} as const satisfies Record<string, TextStyle>;
+
+export type Tone = "success" | "info" | "active" | "warning" | "danger" | "neutral" | "accent";
+
+const light = {
+  colors: {
+    page: "#FFFFFF",
+    card: "#F3F4F6",
+    border: "#E5E7EB",
+    /** The edge of a control that has no fill to show where it is. */
+    outline: "#6B7280",
+    text: "#111827",
+    muted: "#4B5563",
+    onAccent: "#FFFFFF",
+    danger: "#B91C1C",
+    warning: "#B45309",
+    star: "#FBBF24",
+    strip: "#EBF8FF",
+    backdrop: "rgba(17, 24, 39, 0.5)",
+  },
+  accents: {
+    vendor: { accent: "#047857", tint: "#D1FAE5" },
+    operator: { accent: "#1E40AF", tint: "#DBEAFE" },
+  },
+  tones: {
+    success: { text: "#065F46", background: "#D1FAE5" },
+    info: { text: "#1D4ED8", background: "#DBEAFE" },
+    active: { text: "#1E3A8A", background: "#DBEAFE" },
+    warning: { text: "#92400E", background: "#FEF3C7" },
+    danger: { text: "#B91C1C", background: "#FEE2E2" },
+    neutral: { text: "#374151", background: "#E5E7EB" },
+  },
+};
+
+const dark: typeof light = {
+  colors: {
+    page: "#111827",
+    card: "#1F2937",
+    border: "#374151",
+    outline: "#9CA3AF",
+    text: "#F9FAFB",
+    muted: "#9CA3AF",
+    onAccent: "#111827",
+    danger: "#F87171",
+    warning: "#FBBF24",
+    star: "#FBBF24",
+    strip: "#1F2937",
+    backdrop: "rgba(0, 0, 0, 0.65)",
+  },
+  accents: {
+    vendor: { accent: "#34D399", tint: "#064E3B" },
+    operator: { accent: "#60A5FA", tint: "#172F6E" },
+  },
+  tones: {
+    success: { text: "#6EE7B7", background: "#064E3B" },
+    info: { text: "#93C5FD", background: "#1E3A8A" },
+    active: { text: "#DBEAFE", background: "#1E3A8A" },
+    warning: { text: "#FCD34D", background: "#5C2D0C" },
+    danger: { text: "#FECACA", background: "#7F1D1D" },
+    neutral: { text: "#E5E7EB", background: "#374151" },
+  },
+};
+
+export type Accent = keyof typeof light.accents;
+
+export interface Theme {
+  dark: boolean;
+  colors: typeof light.colors & { accent: string; tint: string };
+  tones: Record<Tone, { text: string; background: string }>;
+}
+
+export type ColorName = keyof Theme["colors"];
+
+export function buildTheme(isDark: boolean, role: Accent): Theme {
+  const { colors, accents, tones } = isDark ? dark : light;
+  const { accent, tint } = accents[role];
+  return {
+    dark: isDark,
+    colors: { ...colors, accent, tint },
+    tones: { ...tones, accent: { text: accent, background: tint } },
+  };
+}
+
+/** Only what floats over the page casts a shadow. */
+export const overlayShadow = { boxShadow: "0 8px 24px rgba(17, 24, 39, 0.18)" } as const;
+
+/** Scanners need dark on light, whatever the theme. */
+export const qrColors = { ink: light.colors.text, paper: light.colors.page } as const;
