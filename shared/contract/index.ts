@@ -2,6 +2,7 @@ import { accountRoutes } from "./account";
 import { bidRoutes } from "./bids";
 import { geoRoutes } from "./geo";
 import { jobRoutes } from "./jobs";
+import { metricRoutes } from "./metrics";
 import { notificationRoutes } from "./notifications";
 import { photoRoutes } from "./photos";
 import { requestRoutes } from "./requests";
@@ -15,6 +16,7 @@ export const routes = {
   ...requestRoutes,
   ...bidRoutes,
   ...jobRoutes,
+  ...metricRoutes,
   ...notificationRoutes,
   ...serviceRoutes,
 };
