@@ -1,0 +1,45 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import type { ImagePickerAsset } from "expo-image-picker";
+import { JPEG_QUALITY, shrunkSize } from "@/domain/photo-size";
+
+export interface OpenedPhoto {
+  uri: string;
+  close: () => void;
+}
+
+// The system may empty the cache at any time, and iOS moves the documents on every update: hence ids.
+const folder = (): Directory => new Directory(Paths.document, "photos");
+const fileOf = (id: string): File => new File(folder(), id);
+
+export async function keepPhoto({ uri }: ImagePickerAsset): Promise<string> {
+  const editor = ImageManipulator.manipulate(uri);
+  // The picker's own width and height may be those from before the photo was turned upright.
+  const upright = await editor.renderAsync();
+  const shrunk = await editor.resize(shrunkSize(upright)).renderAsync();
+  const saved = new File((await shrunk.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri);
+  for (const bitmap of [upright, shrunk, editor]) bitmap.release();
+
+  const id = saved.name;
+  folder().create({ idempotent: true });
+  await saved.move(fileOf(id));
+  return id;
+}
+
+/** Null if the device no longer has it. */
+export async function openPhoto(id: string): Promise<OpenedPhoto | null> {
+  const file = fileOf(id);
+  return file.exists ? { uri: file.uri, close: () => undefined } : null;
+}
+
+/** The photo as a part of a FormData, or null if the device no longer has it. */
+export async function photoPart(id: string): Promise<Blob | null> {
+  const file = fileOf(id);
+  // React Native's FormData streams a file from its address, which the DOM's types cannot express.
+  return file.exists ? ({ uri: file.uri, name: id, type: "image/jpeg" } as unknown as Blob) : null;
+}
+
+export async function forgetPhoto(id: string): Promise<void> {
+  const file = fileOf(id);
+  if (file.exists) file.delete();
+}

@@ -1,0 +1,44 @@
+import type { ImagePickerAsset } from "expo-image-picker";
+import { del, get, set } from "idb-keyval";
+import { v4 as uuid } from "uuid";
+import { JPEG_QUALITY, shrunkSize } from "@/domain/photo-size";
+import type { OpenedPhoto } from "./photo-files";
+
+// expo-image-manipulator resamples in JavaScript here, which would freeze the page on a large photo.
+async function shrink(original: Blob): Promise<Blob> {
+  const bitmap = await createImageBitmap(original);
+  const { width, height } = shrunkSize(bitmap);
+  const canvas = new OffscreenCanvas(width, height);
+  const pen = canvas.getContext("2d");
+  if (!pen) throw new Error("The browser gave no canvas.");
+  // JPEG has no transparency, and would show it as black.
+  pen.fillStyle = "white";
+  pen.fillRect(0, 0, width, height);
+  pen.imageSmoothingQuality = "high";
+  pen.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  return canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
+}
+
+export async function keepPhoto({ uri, file }: ImagePickerAsset): Promise<string> {
+  URL.revokeObjectURL(uri);
+  if (!file) throw new Error("The picker gave no file.");
+  const id = `${uuid()}.jpg`;
+  await set(id, await shrink(file));
+  return id;
+}
+
+export async function openPhoto(id: string): Promise<OpenedPhoto | null> {
+  const photo = await photoPart(id);
+  if (!photo) return null;
+  const uri = URL.createObjectURL(photo);
+  return { uri, close: () => URL.revokeObjectURL(uri) };
+}
+
+export async function photoPart(id: string): Promise<Blob | null> {
+  return (await get<Blob>(id)) ?? null;
+}
+
+export function forgetPhoto(id: string): Promise<void> {
+  return del(id);
+}
