@@ -73,7 +73,7 @@ export const WeekBar = z.object({
 export type WeekBar = z.output<typeof WeekBar>;
 
 const dates = { from: day, to: day };
-const frame = { ...dates, weeks: z.array(WeekBar) };
+const frame = { ...dates, as_of: time, weeks: z.array(WeekBar) };
 
 export const Metrics = z.discriminatedUnion("role", [
   VendorFigures.extend({ ...frame, role: z.literal("vendor"), previous: VendorFigures.extend(dates) }),

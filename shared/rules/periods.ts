@@ -1,6 +1,6 @@
-import { tzOffset } from "@date-fns/tz";
 import type { Problems } from "./problems";
-import { DAY, iso, MINUTE } from "./time";
+import { DAY, iso } from "./time";
+import { fromWallTime } from "./wall-time";
 
 // A calendar date is "YYYY-MM-DD", which compares correctly as text and knows no zone.
 
@@ -41,15 +41,6 @@ export function monthOf(date: string, shift = 0): DateRange {
   return { from: dateOf(Date.UTC(year, month - 1 + shift)), to: dateOf(Date.UTC(year, month + shift, 0)) };
 }
 
-const offsetAt = (epochMs: number, zone: string): number => tzOffset(zone, new Date(epochMs)) * MINUTE;
-
-/** What a clock in the zone shows, as "YYYY-MM-DD HH:mm:ss". */
-export function wallClock(epochMs: number, zone: string): string {
-  return iso(epochMs + offsetAt(epochMs, zone))
-    .slice(0, 19)
-    .replace("T", " ");
-}
-
 const dayStarts = new Map<string, number>();
 const REMEMBERED_DAYS = 20_000;
 
@@ -59,15 +50,14 @@ export function startOfDay(date: string, zone: string): number {
   const known = dayStarts.get(key);
   if (known !== undefined) return known;
 
-  const midnight = Date.parse(date);
-  const candidates = [midnight - DAY, midnight + DAY].map((near) => midnight - offsetAt(near, zone));
-  const start = Math.min(...candidates.filter((at) => at + offsetAt(at, zone) >= midnight));
+  const start = fromWallTime(`${date}T00:00`, zone);
   // Asking Intl costs about as much as the query that the answer goes into.
   if (dayStarts.size >= REMEMBERED_DAYS) dayStarts.clear();
   dayStarts.set(key, start);
   return start;
 }
 
+/** The date in the zone, worked out from remembered day starts. */
 export function dateAt(epochMs: number, zone: string): string {
   const date = dateOf(epochMs);
   if (epochMs < startOfDay(date, zone)) return addDays(date, -1);
