@@ -1,0 +1,3 @@
+import { ensureGazetteer } from "./gazetteer/ensure";
+
+void ensureGazetteer();

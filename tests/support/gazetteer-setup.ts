@@ -1,0 +1,1 @@
+export { ensureGazetteer as setup } from "../../scripts/gazetteer/ensure";
