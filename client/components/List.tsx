@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing, type Column } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -46,9 +46,13 @@ export function List<Item>({
     void query.refetch().finally(() => setRefreshing(false));
   };
 
-  const loadMore = (): void => {
-    if (query.hasNextPage && query.fetchStatus === "idle" && !query.error) void query.fetchNextPage?.();
-  };
+  // The end may be reached during a refetch, so the wish for more is kept until it can be met.
+  const [endReachedAt, setEndReachedAt] = useState(0);
+  const { hasNextPage, fetchNextPage, fetchStatus, error } = query;
+  const wantsMore = hasNextPage && endReachedAt === items.length && fetchStatus === "idle" && !error;
+  useEffect(() => {
+    if (wantsMore) void fetchNextPage?.();
+  }, [wantsMore, fetchNextPage]);
 
   return (
     <FlashList
@@ -59,7 +63,7 @@ export function List<Item>({
       ListFooterComponent={
         <View style={cell}>{waiting ? <QueryPlaceholder query={query} /> : items.length === 0 && empty}</View>
       }
-      onEndReached={loadMore}
+      onEndReached={() => setEndReachedAt(items.length)}
       onEndReachedThreshold={1}
       refreshing={refreshing && query.fetchStatus !== "paused"}
       onRefresh={refresh}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { isGone } from "@/lib/api-error";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { columnStyle } from "./Screen";
@@ -30,6 +31,10 @@ export function QueryPlaceholder({ query }: { query: QueryState }): ReactElement
       />
     );
   }
+  if (isGone(query.error))
+    return (
+      <EmptyState icon="eye-off" tone="neutral" title="No longer available" hint={query.error?.message} />
+    );
   if (!query.error || query.fetchStatus === "fetching") return <Spinner />;
   return (
     <EmptyState
@@ -51,7 +56,7 @@ interface Props<Data> {
 
 /** Draws a query's data, cached data included, or the reason why there is none. */
 export function QueryView<Data>({ query, children, inline }: Props<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined && !isGone(query.error)) return children(query.data);
   return (
     <View style={!inline && [columnStyle("regular"), styles.page]}>
       <QueryPlaceholder query={query} />

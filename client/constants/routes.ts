@@ -34,7 +34,12 @@ export type StackParams = {
 
 export type ScreenParams = TabParams & StackParams;
 
-export const ROLE_TABS = {
-  vendor: ["Requests", "Post", "Metrics", "Account"],
-  operator: ["Marketplace", "MyBids", "Jobs", "Metrics", "Account"],
-} as const satisfies Record<string, (keyof TabParams)[]>;
+export const TAB_NAMES: string[] = [
+  "Requests",
+  "Post",
+  "Marketplace",
+  "MyBids",
+  "Jobs",
+  "Metrics",
+  "Account",
+] satisfies (keyof TabParams)[];

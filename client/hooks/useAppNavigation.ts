@@ -1,11 +1,9 @@
 import { StackActions, useNavigation, useRoute, type RouteProp } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import { useMemo } from "react";
-import { ROLE_TABS, type ScreenParams } from "@/constants/routes";
+import { TAB_NAMES, type ScreenParams } from "@/constants/routes";
 
 type AppNavigation = NativeStackNavigationProp<ScreenParams>;
-
-const TABS = new Set<string>(Object.values(ROLE_TABS).flat());
 
 /** React Navigation's object, whose `navigate` also reaches a tab by name from any depth. */
 export function useAppNavigation(): AppNavigation {
@@ -13,7 +11,7 @@ export function useAppNavigation(): AppNavigation {
   return useMemo(() => {
     const navigate = (name: string, params?: object): void =>
       navigation.dispatch(
-        TABS.has(name)
+        TAB_NAMES.includes(name)
           ? StackActions.popTo("Tabs", { screen: name, params })
           : { type: "NAVIGATE", payload: { name, params } },
       );

@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { spacing } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import { useOnline } from "@/hooks/useOnline";
+import { Icon } from "./Icon";
+import { Row } from "./Layout";
+import { Text } from "./Text";
+
+export function OfflineBanner(): ReactElement | null {
+  const { tones } = useTheme();
+  if (useOnline()) return null;
+  return (
+    <Row role="status" style={[styles.banner, { backgroundColor: tones.neutral.background }]}>
+      <Icon name="wifi-off" size={16} />
+      <Text variant="small" bold>
+        Offline · showing what was saved
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

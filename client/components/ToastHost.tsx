@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ToastProvider } from "react-native-toast-notifications";
+import { columns, overlayShadow, radius, spacing } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
+import type { ToastDetails } from "@/hooks/useToast";
+import { IconDisc } from "./Icon";
+import { Row, Stack } from "./Layout";
+import { TONE_ICONS } from "./Notice";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const SHOWN_MS = 4000;
+
+function ToastCard({
+  title,
+  body,
+  tone = "success",
+  onPress,
+  onHide,
+}: ToastDetails & { title: ReactNode; onHide: () => void }): ReactElement {
+  const { colors, tones, dark } = useTheme();
+  const width = Math.min(useWindowDimensions().width, columns.narrow) - 2 * spacing.lg;
+  const press = (): void => {
+    onHide();
+    onPress?.();
+  };
+  return (
+    <Touchable
+      onPress={press}
+      style={[
+        styles.card,
+        { width, backgroundColor: dark ? colors.card : colors.page, borderColor: tones[tone].text },
+      ]}
+    >
+      <Row gap="md" role="status">
+        <IconDisc name={TONE_ICONS[tone]} tone={tone} size={36} />
+        <Stack gap="none" grow>
+          <Text variant="label">{title}</Text>
+          {body ? (
+            <Text variant="small" color="muted" numberOfLines={2}>
+              {body}
+            </Text>
+          ) : null}
+        </Stack>
+      </Row>
+    </Touchable>
+  );
+}
+
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <ToastProvider
+      placement="top"
+      duration={SHOWN_MS}
+      // The library keeps clear of the status bar by itself on iOS alone.
+      offsetTop={spacing.xs + (process.env.EXPO_OS === "android" ? top : 0)}
+      renderToast={({ message, data, onHide }) => <ToastCard title={message} onHide={onHide} {...data} />}
+    >
+      {children}
+    </ToastProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginTop: spacing.xs,
+    marginBottom: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.control,
+    borderLeftWidth: 4,
+    ...overlayShadow,
+  },
+});

@@ -1,0 +1,100 @@
+import { currencyDecimals } from "@shared/rules/money";
+import type { DecimalMark } from "@shared/rules/numbers";
+import { DAY, HOUR, MINUTE, SECOND } from "@shared/rules/time";
+
+type Moment = string | number;
+
+const WEEKDAYS = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"];
+const NEAR_DAYS: Record<number, string> = { [-1]: "yesterday", 0: "today", 1: "tomorrow" };
+
+/** Building an Intl formatter costs far more than using one. */
+function memoize<Value>(make: (key: string) => Value): (key: string) => Value {
+  const made = new Map<string, Value>();
+  return (key) => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
+}
+
+const moneyFormat = memoize((currency) => {
+  const digits = currencyDecimals(currency);
+  return new Intl.NumberFormat(undefined, {
+    style: "currency",
+    currency,
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
+});
+
+const wallFormat = memoize(
+  (timeZone) =>
+    new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      year: "numeric",
+      month: "numeric",
+      day: "numeric",
+      hour: "numeric",
+      minute: "numeric",
+      hour12: false,
+    }),
+);
+
+/** How this device's locale writes a decimal point. */
+export const DECIMAL_MARK: DecimalMark = (1.5).toLocaleString().includes(",") ? "," : ".";
+
+export function formatMoney(amount: number, currency: string): string {
+  return moneyFormat(currency).format(amount);
+}
+
+/** What a wall clock in `zone` shows, to the minute, as a Date to be read with its UTC methods. */
+export function wallClock(moment: Moment, zone: string): Date {
+  const figures = wallFormat(zone).format(new Date(moment)).match(/\d+/g) ?? [];
+  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = figures.map(Number);
+  return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
+}
+
+/** "16:00" */
+export function formatTime(moment: Moment, zone: string): string {
+  return wallClock(moment, zone).toISOString().slice(11, 16);
+}
+
+/** "today", "tomorrow", "Thu" for the coming week, else "Tue 5 Jan", with the year if it is another. */
+export function formatDay(moment: Moment, zone: string, now: number): string {
+  const then = wallClock(moment, zone);
+  const today = wallClock(now, zone);
+  const ahead = Math.floor(then.getTime() / DAY) - Math.floor(today.getTime() / DAY);
+  const weekday = `${WEEKDAYS[then.getUTCDay()]}`;
+  const year = then.getUTCFullYear() === today.getUTCFullYear() ? "" : ` ${then.getUTCFullYear()}`;
+  const date = `${weekday} ${then.getUTCDate()} ${MONTHS[then.getUTCMonth()]}${year}`;
+  return NEAR_DAYS[ahead] ?? (ahead > 0 && ahead < 7 ? weekday : date);
+}
+
+/** "42 s", "42 min", "1 h 12 min", "3 d 4 h". Rounds down. */
+export function formatDuration(milliseconds: number): string {
+  const span = Math.max(0, milliseconds);
+  const pair = (big: number, bigName: string, small: number, smallName: string): string => {
+    const rest = Math.floor((span % big) / small);
+    return `${Math.floor(span / big)} ${bigName}${rest ? ` ${rest} ${smallName}` : ""}`;
+  };
+  if (span >= DAY) return pair(DAY, "d", HOUR, "h");
+  if (span >= HOUR) return pair(HOUR, "h", MINUTE, "min");
+  return span >= MINUTE ? `${Math.floor(span / MINUTE)} min` : `${Math.floor(span / SECOND)} s`;
+}
+
+/** "350 m", "13.4 km", "128 km" */
+export function formatDistance(metres: number): string {
+  if (metres < 995) return `${Math.round(metres / 10) * 10} m`;
+  const digits = metres < 99_950 ? 1 : 0;
+  return `${(metres / 1000).toFixed(digits).replace(".", DECIMAL_MARK)} km`;
+}
+
+export function capitalize(words: string): string {
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/** "1 bid", "3 bids" */
+export function plural(count: number, noun: string, nouns = `${noun}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? noun : nouns}`;
+}

@@ -1,0 +1,114 @@
+import axios, { isCancel, type AxiosResponse } from "axios";
+import { randomUUID } from "@/platform/random";
+import { pathFor, type Input, type Output, type Params, type Route } from "@shared/contract/route";
+import { SERVER_TIME_HEADER } from "@shared/contract/service";
+import { iso, MINUTE, SECOND } from "@shared/rules/time";
+import { expireSession, loadSession, useSessionStore } from "@/stores/session";
+import { ApiError } from "./api-error";
+import { correctClock } from "./clock";
+import { checkServer, reportReachable } from "./connectivity";
+import { serverUrl } from "./server-url";
+
+export { ApiError };
+
+/** What a call to one route says. */
+export type CallInput<R extends Route> = (keyof Params<R> extends never
+  ? { params?: undefined }
+  : { params: Params<R> }) & {
+  query?: Input<R, "query">;
+  body?: Input<R, "body">;
+  form?: FormData;
+};
+
+interface CallOptions {
+  /** The idempotency key. Send the same one again to retry a write safely. */
+  key?: string;
+  signal?: AbortSignal;
+  /** From 0 to 1, as a form goes up. */
+  onProgress?: (fraction: number) => void;
+}
+
+interface AnyCall extends CallOptions {
+  params?: Record<string, string>;
+  query?: unknown;
+  body?: unknown;
+  form?: FormData;
+}
+
+type CallArguments<R extends Route> = keyof Params<R> extends never
+  ? [call?: CallInput<R> & CallOptions]
+  : [call: CallInput<R> & CallOptions];
+
+export const newKey = randomUUID;
+
+/** With `authHeaders`, for what the platform fetches by itself: an image, or a download to a file. */
+export function apiUrl(route: Route, { params, query }: Pick<AnyCall, "params" | "query"> = {}): string {
+  return axios.getUri({ url: serverUrl() + pathFor(route, params), params: query });
+}
+
+export function authHeaders(): Record<string, string> {
+  const { token } = useSessionStore.getState();
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+function refusalIn({ data, headers }: AxiosResponse): unknown {
+  const undecoded = !data?.error && data?.byteLength > 0 && String(headers["content-type"]).includes("json");
+  return (undecoded ? JSON.parse(new TextDecoder().decode(data)) : data)?.error;
+}
+
+/** `api` without its types, for hooks that work on any route. */
+export async function callRoute<Answer>(route: Route, call: AnyCall = {}): Promise<Answer> {
+  const isPublic = route.access === "public";
+  const { token } = isPublic
+    ? { token: null }
+    : await loadSession().catch(() => Promise.reject(new ApiError(0)));
+  const sentAt = Date.now();
+  const response = await axios
+    .request({
+      method: route.method,
+      url: apiUrl(route, call),
+      data: call.form ?? call.body,
+      headers: {
+        ...(token && authHeaders()),
+        ...(route.method !== "get" && { "Idempotency-Key": call.key ?? newKey() }),
+        ...(call.form && { "Content-Type": "multipart/form-data" }),
+        "X-Device-Time": iso(sentAt),
+      },
+      responseType: route.produces ? "arraybuffer" : "json",
+      timeout:
+        route.upload || route.produces ? 2 * MINUTE : route.method === "get" ? 10 * SECOND : 30 * SECOND,
+      signal: call.signal,
+      onUploadProgress: call.onProgress && (({ progress = 0 }) => call.onProgress?.(progress)),
+      validateStatus: null,
+    })
+    .catch((error: unknown) => {
+      if (isCancel(error)) throw error;
+      return null;
+    });
+
+  const stamp = response?.headers[SERVER_TIME_HEADER];
+  if (stamp && response.status < 500) reportReachable();
+  else void checkServer();
+  if (!response) throw new ApiError(0);
+  // A file may come from the browser's cache, with the stamp it had then.
+  if (stamp && !route.produces) correctClock(Date.parse(stamp), sentAt);
+
+  // Without the stamp, something on the way answered in the server's place.
+  if (stamp && response.status < 300) return response.data;
+  const error = new ApiError(response.status, refusalIn(response));
+  if (error.code === "unauthenticated" && token) await expireSession(token);
+  throw error;
+}
+
+/** Calls a route of the contract. Throws ApiError. */
+export function api<R extends Route>(route: R, ...[call]: CallArguments<R>): Promise<Output<R>> {
+  return callRoute(route, call);
+}
+
+/** The same, for a route that answers with a file or a page. */
+export function apiBytes<R extends Route & { produces: string }>(
+  route: R,
+  ...[call]: CallArguments<R>
+): Promise<ArrayBuffer> {
+  return callRoute(route, call);
+}
