@@ -5,7 +5,9 @@ import { JPEG_QUALITY, shrunkSize } from "@/domain/photo-size";
 
 export interface OpenedPhoto {
   uri: string;
-  close: () => void;
+  headers?: Record<string, string>;
+  /** Frees what `uri` holds. */
+  close?: () => void;
 }
 
 // The system may empty the cache at any time, and iOS moves the documents on every update: hence ids.
@@ -29,7 +31,7 @@ export async function keepPhoto({ uri }: ImagePickerAsset): Promise<string> {
 /** Null if the device no longer has it. */
 export async function openPhoto(id: string): Promise<OpenedPhoto | null> {
   const file = fileOf(id);
-  return file.exists ? { uri: file.uri, close: () => undefined } : null;
+  return file.exists ? { uri: file.uri } : null;
 }
 
 /** The photo as a part of a FormData, or null if the device no longer has it. */

@@ -1,8 +1,8 @@
 import type { ImagePickerAsset } from "expo-image-picker";
 import { del, get, set } from "idb-keyval";
-import { v4 as uuid } from "uuid";
 import { JPEG_QUALITY, shrunkSize } from "@/domain/photo-size";
 import type { OpenedPhoto } from "./photo-files";
+import { randomUUID } from "./random";
 
 // expo-image-manipulator resamples in JavaScript here, which would freeze the page on a large photo.
 async function shrink(original: Blob): Promise<Blob> {
@@ -23,7 +23,7 @@ async function shrink(original: Blob): Promise<Blob> {
 export async function keepPhoto({ uri, file }: ImagePickerAsset): Promise<string> {
   URL.revokeObjectURL(uri);
   if (!file) throw new Error("The picker gave no file.");
-  const id = `${uuid()}.jpg`;
+  const id = `${randomUUID()}.jpg`;
   await set(id, await shrink(file));
   return id;
 }
