@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { OfferedBid } from "@shared/contract/bids";
+import { Button, Card, Pill, Row, Stack, Text, Touchable } from "@/components";
+import type { Look } from "@/domain/status";
+import { useFormat } from "@/hooks/useFormat";
+import { useOnline } from "@/hooks/useOnline";
+import { PartyHeading } from "./PartyCard";
+
+interface Props {
+  bid: OfferedBid;
+  currency: string;
+  marks: Look[];
+  /** Opens the bidder's profile. */
+  onOpen?: () => void;
+  onAccept?: () => void;
+}
+
+export function BidRow({ bid, currency, marks, onOpen, onAccept }: Props): ReactElement {
+  const format = useFormat();
+  const online = useOnline();
+  const price = format.money(bid.amount, currency);
+  const head = (
+    <Row wrap>
+      <Row style={styles.bidder}>
+        <PartyHeading party={bid.operator} />
+      </Row>
+      <Text variant="figure">{price}</Text>
+    </Row>
+  );
+  return (
+    <Card label={`Bid by ${bid.operator.business_name}`}>
+      {onOpen ? <Touchable onPress={onOpen}>{head}</Touchable> : head}
+      {bid.note ? (
+        <Text variant="small" color="muted">
+          {`“${bid.note}”`}
+        </Text>
+      ) : null}
+      <Row>
+        <Stack gap="xs" grow>
+          <Text variant="small">
+            {`Pickup ${format.when(bid.pickup_eta)} · delivery ${format.when(bid.delivery_eta)}`}
+          </Text>
+          {marks.length > 0 && (
+            <Row gap="xs" wrap>
+              {marks.map((mark) => (
+                <Pill key={mark.label} {...mark} />
+              ))}
+            </Row>
+          )}
+        </Stack>
+        {onAccept && (
+          <Button
+            title="Accept"
+            label={`Accept ${price} from ${bid.operator.business_name}`}
+            small
+            disabled={!online || bid.operator.at_capacity}
+            onPress={onAccept}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Any narrower, and a long price goes under the name instead of squeezing it.
+  bidder: { flexGrow: 1, flexBasis: 170 },
+});

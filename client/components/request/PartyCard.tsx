@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { Linking } from "react-native";
+import type { Party } from "@shared/contract/account";
+import { Avatar, Card, Icon, IconButton, Row, Stack, Text } from "@/components";
+import { plural } from "@/domain/format";
+import { VEHICLE_WORDS } from "@/domain/status";
+
+/** Initials, name and standing. It fills the row that it is put in. */
+export function PartyHeading({ party }: { party: Party }): ReactElement {
+  const { business_name, vehicle_type, rating_avg, completed_jobs } = party;
+  const standing = [
+    rating_avg?.toFixed(1) ?? "New",
+    completed_jobs > 0 && plural(completed_jobs, "job"),
+    vehicle_type && VEHICLE_WORDS[vehicle_type],
+  ];
+  return (
+    <Row gap="md" grow>
+      <Avatar name={business_name} tone={vehicle_type ? "info" : "success"} />
+      <Stack gap="none" grow>
+        <Text variant="strong" numberOfLines={2}>
+          {business_name}
+        </Text>
+        <Row gap="xs">
+          <Icon name="star" size={14} color="warning" />
+          <Text variant="small" color="muted">
+            {standing.filter(Boolean).join(" · ")}
+          </Text>
+        </Row>
+      </Stack>
+    </Row>
+  );
+}
+
+/** The other party, with a call button wherever their phone may be seen. */
+export function PartyCard({ party, hint }: { party: Party; hint?: string }): ReactElement {
+  const { phone } = party;
+  return (
+    <Card>
+      <Row>
+        <PartyHeading party={party} />
+        {phone ? (
+          <IconButton
+            icon="phone"
+            tone="accent"
+            label={`Call ${party.business_name}`}
+            onPress={() => void Linking.openURL(`tel:${phone}`)}
+          />
+        ) : null}
+      </Row>
+      {hint || phone ? (
+        <Text variant="small" color="muted" selectable>
+          {[hint, phone && `${party.display_name}, ${phone}`].filter(Boolean).join("\n")}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
