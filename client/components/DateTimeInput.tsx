@@ -15,6 +15,8 @@ export interface DateTimeInputProps extends DateTimeFaceProps {
   /** Where a picker opens. */
   start: string;
   invalid: boolean;
+  /** Asks for the day alone. Its time of day means nothing. */
+  dateOnly?: boolean;
   onChange: (wall: string) => void;
   /** These three are for a keyboard, and so act in a browser only. */
   ref?: Ref<{ focus: () => void }>;
@@ -26,7 +28,7 @@ export interface DateTimeInputProps extends DateTimeFaceProps {
 const toDate = (wall: string): Date => new Date(`${wall}:00Z`);
 const toWall = (date: Date): string => date.toISOString().slice(0, 16);
 
-function askOnAndroid(start: Date, onChosen: (date: Date) => void): void {
+function askOnAndroid(start: Date, dateOnly: boolean, onChosen: (date: Date) => void): void {
   const ask = (mode: "date" | "time", value: Date, then: (date: Date) => void): void =>
     DateTimePickerAndroid.open({
       mode,
@@ -35,7 +37,7 @@ function askOnAndroid(start: Date, onChosen: (date: Date) => void): void {
       is24Hour: true,
       onValueChange: (_event, date) => then(date),
     });
-  ask("date", start, (day) => ask("time", day, onChosen));
+  ask("date", start, dateOnly ? onChosen : (day) => ask("time", day, onChosen));
 }
 
 export function DateTimeInput({
@@ -44,6 +46,7 @@ export function DateTimeInput({
   words,
   zoneNote,
   invalid,
+  dateOnly = false,
   onChange,
 }: DateTimeInputProps): ReactElement {
   const { dark } = useTheme();
@@ -57,7 +60,7 @@ export function DateTimeInput({
 
   const open = (): void => {
     Keyboard.dismiss();
-    if (Platform.OS === "android") askOnAndroid(toDate(start), choose);
+    if (Platform.OS === "android") askOnAndroid(toDate(start), dateOnly, choose);
     else setTurning(toDate(start));
   };
 
@@ -73,7 +76,7 @@ export function DateTimeInput({
           footer={<Button title="Done" grow onPress={() => choose(turning)} />}
         >
           <DateTimePicker
-            mode="datetime"
+            mode={dateOnly ? "date" : "datetime"}
             display="spinner"
             timeZoneName="UTC"
             themeVariant={dark ? "dark" : "light"}

@@ -16,6 +16,7 @@ export function DateTimeInput({
   words,
   zoneNote,
   invalid,
+  dateOnly,
   onChange,
   onBlur,
   onSubmitEditing,
@@ -27,6 +28,7 @@ export function DateTimeInput({
   // A year is 0002 on the way to 2031, and must stay as typed while it means no time yet.
   const [typed, setTyped] = useState<string | null>(null);
   const box = useInputBox({ focused, invalid });
+  const shown = (time: string): string => (dateOnly ? time.slice(0, 10) : time);
 
   return (
     <View style={box}>
@@ -36,13 +38,13 @@ export function DateTimeInput({
       <Row style={[styles.cover, !focused && styles.unseen]}>
         <input
           ref={input}
-          type="datetime-local"
+          type={dateOnly ? "date" : "datetime-local"}
           aria-label={label}
           aria-description={zoneNote}
           aria-invalid={invalid}
-          min="2000-01-01T00:00"
-          max="2199-12-31T23:59"
-          value={typed ?? wall}
+          min={shown("2000-01-01T00:00")}
+          max={shown("2199-12-31T23:59")}
+          value={typed ?? shown(wall)}
           onChange={({ target }) => {
             setTyped(target.value);
             onChange(target.validity.valid ? target.value : "");

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing, type Column } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { Stack } from "./Layout";
-import { QueryPlaceholder, type QueryState } from "./QueryView";
+import { isStandingIn, QueryPlaceholder, type QueryState } from "./QueryView";
 import { columnStyle } from "./Screen";
 
 interface ListQuery extends QueryState {
@@ -14,6 +14,7 @@ interface ListQuery extends QueryState {
 }
 
 interface Props<Item> extends Pick<FlashListProps<Item>, "getItemType" | "extraData"> {
+  ref?: Ref<FlashListRef<Item>>;
   query: ListQuery;
   items: readonly Item[];
   renderItem: (item: Item) => ReactNode;
@@ -38,7 +39,8 @@ export function List<Item>({
   const { padding } = useBottomInset();
   const [refreshing, setRefreshing] = useState(false);
   const cell = [columnStyle(column), styles.cell];
-  const waiting = query.data === undefined || query.hasNextPage;
+  const unanswered = query.data === undefined || isStandingIn(query);
+  const waiting = unanswered || query.hasNextPage;
 
   const refresh = (): void => {
     if (query.fetchStatus === "paused") return;
@@ -56,7 +58,7 @@ export function List<Item>({
 
   return (
     <FlashList
-      data={items}
+      data={unanswered ? [] : items}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={cell}>{renderItem(item)}</View>}
       ListHeaderComponent={header ? <Stack style={cell}>{header}</Stack> : null}

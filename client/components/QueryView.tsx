@@ -11,7 +11,13 @@ import { columnStyle } from "./Screen";
 export interface QueryState {
   error: Error | null;
   fetchStatus: FetchStatus;
+  isPlaceholderData?: boolean;
   refetch: () => Promise<unknown>;
+}
+
+/** The last input's answer may stay while the next loads, but offline it would pass for the new one. */
+export function isStandingIn({ isPlaceholderData, fetchStatus }: QueryState): boolean {
+  return isPlaceholderData === true && fetchStatus === "paused";
 }
 
 export function Spinner(): ReactElement {
@@ -56,7 +62,7 @@ interface Props<Data> {
 
 /** Draws a query's data, cached data included, or the reason why there is none. */
 export function QueryView<Data>({ query, children, inline }: Props<Data>): ReactNode {
-  if (query.data !== undefined && !isGone(query.error)) return children(query.data);
+  if (query.data !== undefined && !isGone(query.error) && !isStandingIn(query)) return children(query.data);
   return (
     <View style={!inline && [columnStyle("regular"), styles.page]}>
       <QueryPlaceholder query={query} />

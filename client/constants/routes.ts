@@ -2,13 +2,15 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 
 type ById = { id: string };
 
+export type PeriodParams = { days?: string; from?: string; to?: string };
+
 export type TabParams = {
   Requests: undefined;
   Post: { again?: string } | undefined;
   Marketplace: undefined;
   MyBids: undefined;
   Jobs: undefined;
-  Metrics: undefined;
+  Metrics: PeriodParams | undefined;
   Account: undefined;
 };
 
@@ -26,7 +28,7 @@ export type StackParams = {
   JobRun: ById;
   Record: ById;
   Rate: ById;
-  MetricRows: undefined;
+  MetricRows: PeriodParams & { figure: string; currency?: string };
   Alerts: undefined;
   EditProfile: undefined;
   ChangePassword: undefined;

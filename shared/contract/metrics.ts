@@ -13,7 +13,7 @@ const chosenDay = z.iso
   .refine((value) => isPlausibleTime(Date.parse(value)), "The year must be from 2000 to 2199.");
 
 /** The last 30 days unless told otherwise. Days are those of the profile's time zone. */
-const periodQuery = z.object({
+export const periodQuery = z.object({
   days: queryNumber(
     z.number().refine((days) => PERIOD_DAYS.some((offered) => offered === days), "Use 7, 30 or 90 days."),
   ).optional(),

@@ -93,6 +93,11 @@ export function isOverdue(request: { status: Status; deliver_by: string }, now: 
   return isActive(request.status) && Date.parse(request.deliver_by) < now;
 }
 
+/** How long after its deadline a delivery occurred. On time is zero or less. */
+export function lateBy(delivery: { deliver_by: string; ended_at: string }): number {
+  return Date.parse(delivery.ended_at) - Date.parse(delivery.deliver_by);
+}
+
 export function wasRecordedOffline(event: { at: string; occurred_at: string }): boolean {
   return Date.parse(event.at) - Date.parse(event.occurred_at) > LIMITS.recordedOfflineAfter;
 }
