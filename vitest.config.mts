@@ -8,7 +8,7 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
-    globalSetup: "tests/support/gazetteer-setup.ts",
+    globalSetup: ["tests/support/gazetteer-setup.ts", "tests/support/empty-cluster-setup.ts"],
     projects: [
       { extends: true, test: { name: "unit", include: ["tests/unit/**/*.test.ts"] } },
       {

@@ -1,0 +1,1 @@
+export { ensureEmptyCluster as setup } from "../../scripts/empty-cluster";
