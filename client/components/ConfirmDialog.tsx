@@ -15,7 +15,8 @@ interface Props {
   message?: string;
   /** Anything that the answer needs, such as a field for a reason. */
   children?: ReactNode;
-  confirmLabel: string;
+  /** Leave it out once there is nothing left to confirm. */
+  confirmLabel?: string;
   cancelLabel?: string;
   danger?: boolean;
   loading?: boolean;
@@ -59,14 +60,16 @@ export function ConfirmDialog({
           <ErrorNotice error={error} />
           <Row align="stretch">
             <Button title={cancelLabel} variant="outline" grow onPress={onCancel} />
-            <Button
-              title={confirmLabel}
-              variant={danger ? "danger" : "primary"}
-              grow
-              loading={loading}
-              disabled={disabled}
-              onPress={onConfirm}
-            />
+            {confirmLabel ? (
+              <Button
+                title={confirmLabel}
+                variant={danger ? "danger" : "primary"}
+                grow
+                loading={loading}
+                disabled={disabled}
+                onPress={onConfirm}
+              />
+            ) : null}
           </Row>
         </ScrollView>
       </View>

@@ -6,6 +6,7 @@ import type { RequestView } from "@shared/contract/views";
 import { statusAt, type Status } from "@shared/rules/lifecycle";
 import { api } from "@/lib/api";
 import { everyPage } from "@/lib/every-page";
+import { queryClient } from "@/lib/query-client";
 import { keys } from "@/lib/query-keys";
 import { useClock } from "./useClock";
 
@@ -30,6 +31,11 @@ export function eventsQuery(id: string): Read<StatusEvent[]> {
 
 export function useRequest(id: string): UseQueryResult<RequestView> {
   return useQuery(requestQuery(id));
+}
+
+/** Shows a write's answer at once, ahead of the refetch. */
+export function showRequest(request: RequestView): void {
+  queryClient.setQueryData(requestQuery(request.id).queryKey, request);
 }
 
 /** Every bid that was not withdrawn, by amount. */

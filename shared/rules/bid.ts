@@ -8,6 +8,8 @@ import { instant } from "./time";
 export const BID_STATUSES = ["pending", "accepted", "rejected", "withdrawn"] as const;
 export type BidStatus = (typeof BID_STATUSES)[number];
 
+export const BID_UNAVAILABLE = "This bid is no longer available";
+
 export const bidFields = z.object({
   amount,
   pickup_eta: instant,

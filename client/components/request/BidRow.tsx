@@ -1,11 +1,22 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { OfferedBid } from "@shared/contract/bids";
+import type { Bid } from "@shared/contract/views";
 import { Button, Card, Pill, Row, Stack, Text, Touchable } from "@/components";
 import type { Look } from "@/domain/status";
 import { useFormat } from "@/hooks/useFormat";
 import { useOnline } from "@/hooks/useOnline";
 import { PartyHeading } from "./PartyCard";
+
+export function BidTerms({ bid }: { bid: Bid }): ReactElement {
+  const { when } = useFormat();
+  return (
+    <>
+      <Text variant="small">{`Pickup ${when(bid.pickup_eta)} · delivery ${when(bid.delivery_eta)}`}</Text>
+      {bid.note ? <Text variant="small" color="muted">{`“${bid.note}”`}</Text> : null}
+    </>
+  );
+}
 
 interface Props {
   bid: OfferedBid;
@@ -31,16 +42,9 @@ export function BidRow({ bid, currency, marks, onOpen, onAccept }: Props): React
   return (
     <Card label={`Bid by ${bid.operator.business_name}`}>
       {onOpen ? <Touchable onPress={onOpen}>{head}</Touchable> : head}
-      {bid.note ? (
-        <Text variant="small" color="muted">
-          {`“${bid.note}”`}
-        </Text>
-      ) : null}
-      <Row>
+      <Row align="flex-end">
         <Stack gap="xs" grow>
-          <Text variant="small">
-            {`Pickup ${format.when(bid.pickup_eta)} · delivery ${format.when(bid.delivery_eta)}`}
-          </Text>
+          <BidTerms bid={bid} />
           {marks.length > 0 && (
             <Row gap="xs" wrap>
               {marks.map((mark) => (

@@ -4,6 +4,7 @@ import { routes } from "@shared/contract";
 import type { OfferedBid } from "@shared/contract/bids";
 import { LIMITS } from "@shared/rules/limits";
 import { Card, Notice, QueryView, Row, Sheet, Text } from "@/components";
+import { Stars } from "@/components/metrics/Stars";
 import { capitalize, plural } from "@/domain/format";
 import { useFormat } from "@/hooks/useFormat";
 import { api } from "@/lib/api";
@@ -47,9 +48,7 @@ export function BidderSheet({ bid, children, onClose }: Props): ReactElement {
             items.map(({ id, stars, comment, created_at }) => (
               <Card key={id}>
                 <Row between>
-                  <Text role="img" aria-label={`${stars} of 5 stars`} tone="warning">
-                    {"★".repeat(stars).padEnd(5, "☆")}
-                  </Text>
+                  <Stars value={stars} />
                   <Text variant="caption" color="muted">
                     {capitalize(format.day(created_at))}
                   </Text>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { DeliveryRequest, Listing, RequestSummary } from "@shared/contract/views";
 import { routeMetres } from "@shared/rules/distance";
-import { isOverdue } from "@shared/rules/lifecycle";
+import { isOverdue, lateBy } from "@shared/rules/lifecycle";
 import { Card, Divider, Icon, Pill, Row, Text, type IconName } from "@/components";
 import { spacing } from "@/constants/theme";
 import { plural } from "@/domain/format";
@@ -66,7 +66,7 @@ function TimeFact({ request }: { request: Described }): ReactElement {
   const format = useFormat();
   const overdue = useClock((now) => isOverdue(request, now));
   if (request.status === "delivered" && request.ended_at) {
-    const late = request.ended_at > request.deliver_by;
+    const late = lateBy({ ...request, ended_at: request.ended_at }) > 0;
     return (
       <Fact
         icon={late ? "clock" : "check"}
