@@ -121,3 +121,6 @@ export const overlayShadow = { boxShadow: "0 8px 24px rgba(17, 24, 39, 0.18)" } 
 
 /** Scanners need dark on light, whatever the theme. */
 export const qrColors = { ink: light.colors.text, paper: light.colors.page } as const;
+
+/** The second name is the web's, whose switch is otherwise teal. */
+export const switchThumb = { thumbColor: light.colors.page, activeThumbColor: light.colors.page };

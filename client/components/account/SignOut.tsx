@@ -1,0 +1,26 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { signOut } from "@/hooks/useAccount";
+import { ConfirmDialog } from "../ConfirmDialog";
+
+/** Gives its child a function that asks, and then signs out. */
+export function SignOut({ children }: { children: (ask: () => void) => ReactNode }): ReactElement {
+  const [stage, setStage] = useState<"idle" | "asking" | "leaving">("idle");
+  const leave = (): void => {
+    setStage("leaving");
+    void signOut();
+  };
+  return (
+    <>
+      {children(() => setStage("asking"))}
+      <ConfirmDialog
+        visible={stage !== "idle"}
+        title="Sign out?"
+        message="Everything saved on this device for your account is removed."
+        confirmLabel="Sign out"
+        loading={stage === "leaving"}
+        onConfirm={leave}
+        onCancel={() => setStage("idle")}
+      />
+    </>
+  );
+}
