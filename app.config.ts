@@ -8,7 +8,8 @@ const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 const [LIGHT, DARK, BRAND] = ["#FFFFFF", "#111827", "#047857"];
 
 const CAMERA = "Courier uses the camera to photograph parcels and deliveries, and to scan handover codes.";
-const ALWAYS = "While you carry a parcel, Courier shares your position with its sender, also with the screen off.";
+const ALWAYS =
+  "While you carry a parcel, Courier shares your position with its sender, also with the screen off.";
 
 const config: ExpoConfig = {
   name: "Courier",
@@ -20,7 +21,11 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: "./client/assets/icon-foreground.png", monochromeImage: "./client/assets/icon-foreground.png", backgroundColor: BRAND },
+    adaptiveIcon: {
+      foregroundImage: "./client/assets/icon-foreground.png",
+      monochromeImage: "./client/assets/icon-foreground.png",
+      backgroundColor: BRAND,
+    },
     // The cache holds handover codes and recipients' phones.
     allowBackup: false,
     // The location task is a persisted job, which Android schedules only with this.
@@ -28,11 +33,20 @@ const config: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", favicon: "./client/assets/favicon.png" },
   plugins: [
-    ["expo-splash-screen", { image: "./client/assets/splash.png", imageWidth: 160, backgroundColor: LIGHT, dark: { backgroundColor: DARK } }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./client/assets/splash.png",
+        imageWidth: 160,
+        backgroundColor: LIGHT,
+        dark: { backgroundColor: DARK },
+      },
+    ],
     [
       "expo-location",
       {
-        locationWhenInUsePermission: "Courier uses your position to find requests near you, to place a pin, and to show a sender where their parcel is.",
+        locationWhenInUsePermission:
+          "Courier uses your position to find requests near you, to place a pin, and to show a sender where their parcel is.",
         locationAlwaysAndWhenInUsePermission: ALWAYS,
         locationAlwaysPermission: ALWAYS,
         isIosBackgroundLocationEnabled: true,
@@ -40,11 +54,24 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
       },
     ],
-    ["expo-image-picker", { photosPermission: "Courier opens your photos so that you can choose one of a parcel or a delivery.", cameraPermission: CAMERA, microphonePermission: false }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Courier opens your photos so that you can choose one of a parcel or a delivery.",
+        cameraPermission: CAMERA,
+        microphonePermission: false,
+      },
+    ],
     ["expo-camera", { cameraPermission: CAMERA, microphonePermission: false, recordAudioAndroid: false }],
     ["expo-secure-store", { faceIDPermission: false }],
-    ["react-native-maps", { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
-    ["expo-build-properties", { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } }],
+    [
+      "react-native-maps",
+      { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY, iosGoogleMapsApiKey: GOOGLE_MAPS_API_KEY },
+    ],
+    [
+      "expo-build-properties",
+      { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } },
+    ],
     "@react-native-community/datetimepicker",
   ],
   experiments: { reactCompiler: true },

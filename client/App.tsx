@@ -26,7 +26,9 @@ function ThemedApp(): ReactElement {
 export function App(): ReactElement {
   useEffect(watchConnectivity, []);
   useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+    const subscription = AppState.addEventListener("change", (state) =>
+      focusManager.setFocused(state === "active"),
+    );
     return () => subscription.remove();
   }, []);
 

@@ -9,7 +9,12 @@ import { filesIn } from "./run";
 const EVERY_PART = ["shared", "scripts/build", "package-lock.json"];
 
 const PARTS = {
-  server: { doing: "Building the server.", output: "dist/courier.mjs", sources: ["server"], build: buildServer },
+  server: {
+    doing: "Building the server.",
+    output: "dist/courier.mjs",
+    sources: ["server"],
+    build: buildServer,
+  },
   web: {
     doing: "Building the web app. The first time takes a minute or two.",
     output: "dist/web/index.html",
@@ -32,7 +37,8 @@ async function main(only: string[]): Promise<void> {
     if (only.length > 0 && !only.includes(name)) continue;
     const stamp = packagePath(`dist/.${name}-sources`);
     const current = fingerprint([...sources, ...EVERY_PART]);
-    if (existsSync(packagePath(output)) && existsSync(stamp) && readFileSync(stamp, "utf8") === current) continue;
+    if (existsSync(packagePath(output)) && existsSync(stamp) && readFileSync(stamp, "utf8") === current)
+      continue;
     console.log(doing);
     rmSync(stamp, { force: true });
     await build();

@@ -12,8 +12,10 @@ const MARK = `
     <path d="M20 41h8 M14 50h14 M20 59h8"/>
   </g>`;
 
-const scaled = (factor: number): string => `<g transform="translate(${50 * (1 - factor)} ${50 * (1 - factor)}) scale(${factor})">${MARK}</g>`;
-const tile = (cornerRadius: number): string => `<rect width="100" height="100" rx="${cornerRadius}" fill="${GREEN}"/>`;
+const scaled = (factor: number): string =>
+  `<g transform="translate(${50 * (1 - factor)} ${50 * (1 - factor)}) scale(${factor})">${MARK}</g>`;
+const tile = (cornerRadius: number): string =>
+  `<rect width="100" height="100" rx="${cornerRadius}" fill="${GREEN}"/>`;
 
 const PICTURES = [
   { name: "icon", size: 1024, opaque: true, shapes: tile(0) + scaled(0.95) },
@@ -27,7 +29,9 @@ async function draw({ name, size, opaque, shapes }: (typeof PICTURES)[number]): 
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 100 100">${shapes}</svg>`;
   const picture = sharp(Buffer.from(svg));
   // The App Store refuses an icon with an alpha channel.
-  await (opaque ? picture.removeAlpha() : picture).png({ compressionLevel: 9 }).toFile(packagePath(`client/assets/${name}.png`));
+  await (opaque ? picture.removeAlpha() : picture)
+    .png({ compressionLevel: 9 })
+    .toFile(packagePath(`client/assets/${name}.png`));
 }
 
 void Promise.all(PICTURES.map(draw));

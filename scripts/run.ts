@@ -23,5 +23,7 @@ export function runTool(name: string, args: string[], { bin = name, quiet = fals
 /** Every file at or below `path`, in a fixed order. */
 export function filesIn(path: string): string[] {
   if (statSync(path).isFile()) return [path];
-  return readdirSync(path).sort().flatMap((name) => filesIn(join(path, name)));
+  return readdirSync(path)
+    .sort()
+    .flatMap((name) => filesIn(join(path, name)));
 }

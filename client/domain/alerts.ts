@@ -29,7 +29,10 @@ export function isSilenced(kind: AlertKind, profile: Profile): boolean {
 }
 
 /** Where a tap on an alert leads. */
-export function alertScreen(kind: AlertKind, role: Role): "Record" | "VendorRequest" | "OperatorRequest" | "JobRun" {
+export function alertScreen(
+  kind: AlertKind,
+  role: Role,
+): "Record" | "VendorRequest" | "OperatorRequest" | "JobRun" {
   if (kind === "rated") return "Record";
   if (role === "vendor") return "VendorRequest";
   return isAboutBidding(kind) && kind !== "bid_won" ? "OperatorRequest" : "JobRun";

@@ -1,6 +1,7 @@
 import { currencyDecimals } from "@shared/rules/money";
 import type { DecimalMark } from "@shared/rules/numbers";
 import { DAY, HOUR, MINUTE, SECOND } from "@shared/rules/time";
+import { wallTime } from "@shared/rules/wall-time";
 
 type Moment = string | number;
 
@@ -9,50 +10,28 @@ const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "
 const NEAR_DAYS: Record<number, string> = { [-1]: "yesterday", 0: "today", 1: "tomorrow" };
 
 /** Building an Intl formatter costs far more than using one. */
-function memoize<Value>(make: (key: string) => Value): (key: string) => Value {
-  const made = new Map<string, Value>();
-  return (key) => {
-    const value = made.get(key) ?? make(key);
-    made.set(key, value);
-    return value;
-  };
-}
-
-const moneyFormat = memoize((currency) => {
-  const digits = currencyDecimals(currency);
-  return new Intl.NumberFormat(undefined, {
-    style: "currency",
-    currency,
-    minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
-  });
-});
-
-const wallFormat = memoize(
-  (timeZone) =>
-    new Intl.DateTimeFormat("en-US", {
-      timeZone,
-      year: "numeric",
-      month: "numeric",
-      day: "numeric",
-      hour: "numeric",
-      minute: "numeric",
-      hour12: false,
-    }),
-);
+const moneyFormats = new Map<string, Intl.NumberFormat>();
 
 /** How this device's locale writes a decimal point. */
 export const DECIMAL_MARK: DecimalMark = (1.5).toLocaleString().includes(",") ? "," : ".";
 
 export function formatMoney(amount: number, currency: string): string {
-  return moneyFormat(currency).format(amount);
+  const digits = currencyDecimals(currency);
+  const format =
+    moneyFormats.get(currency) ??
+    new Intl.NumberFormat(undefined, {
+      style: "currency",
+      currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  moneyFormats.set(currency, format);
+  return format.format(amount);
 }
 
 /** What a wall clock in `zone` shows, to the minute, as a Date to be read with its UTC methods. */
-export function wallClock(moment: Moment, zone: string): Date {
-  const figures = wallFormat(zone).format(new Date(moment)).match(/\d+/g) ?? [];
-  const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = figures.map(Number);
-  return new Date(Date.UTC(year, month - 1, day, hour % 24, minute));
+function wallClock(moment: Moment, zone: string): Date {
+  return new Date(`${wallTime(new Date(moment).getTime(), zone)}Z`);
 }
 
 /** "16:00" */

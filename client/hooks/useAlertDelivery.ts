@@ -28,7 +28,8 @@ function useRegistration(): void {
 
   const store = useEffectEvent(() => {
     // If it fails, it is tried again with the next connection.
-    if (token !== push_id) api(routes.editProfile, { body: { push_id: token } }).then(keepProfile, () => undefined);
+    if (token !== push_id)
+      api(routes.editProfile, { body: { push_id: token } }).then(keepProfile, () => undefined);
   });
   useEffect(() => {
     if (token && online) store();
@@ -42,7 +43,8 @@ export function useAlertDelivery(navigation: Dispatcher, requestOnScreen: string
   const { first, isFetchedAfterMount, isSuccess } = useAlerts();
   useRegistration();
 
-  const open = ({ kind, request_id }: PushedAlert): void => openScreen(navigation, alertScreen(kind, profile.role), { id: request_id });
+  const open = ({ kind, request_id }: PushedAlert): void =>
+    openScreen(navigation, alertScreen(kind, profile.role), { id: request_id });
   const onTap = useEffectEvent(open);
   useEffect(() => push.onReceive((alert) => onTap(alert)), []);
 

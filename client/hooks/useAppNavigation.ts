@@ -1,4 +1,11 @@
-import { CommonActions, StackActions, useNavigation, useRoute, type NavigationAction, type RouteProp } from "@react-navigation/native";
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  useRoute,
+  type NavigationAction,
+  type RouteProp,
+} from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import { useMemo } from "react";
 import { TAB_NAMES, type ScreenParams } from "@/constants/routes";
@@ -12,7 +19,9 @@ export interface Dispatcher {
 /** Opens a screen, or goes back to it if it is open already. A tab is reached by name from any depth. */
 export function openScreen(navigation: Dispatcher, name: keyof ScreenParams, params?: object): void {
   navigation.dispatch(
-    TAB_NAMES.includes(name) ? StackActions.popTo("Tabs", { screen: name, params }) : CommonActions.navigate(name, params, { pop: true }),
+    TAB_NAMES.includes(name)
+      ? StackActions.popTo("Tabs", { screen: name, params })
+      : CommonActions.navigate(name, params, { pop: true }),
   );
 }
 
@@ -20,7 +29,8 @@ export function openScreen(navigation: Dispatcher, name: keyof ScreenParams, par
 export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation<AppNavigation>();
   return useMemo(() => {
-    const navigate = (name: keyof ScreenParams, params?: object): void => openScreen(navigation, name, params);
+    const navigate = (name: keyof ScreenParams, params?: object): void =>
+      openScreen(navigation, name, params);
     return { ...navigation, navigate } as AppNavigation;
   }, [navigation]);
 }

@@ -12,7 +12,10 @@ export function useLiveSession(): void {
   const { token } = useSession();
   useEffect(() => (token ? openSocket(token) : undefined), [token]);
 
-  const { data: profile } = useQuery({ queryKey: keys.profile, queryFn: ({ signal }) => api(routes.getProfile, { signal }) });
+  const { data: profile } = useQuery({
+    queryKey: keys.profile,
+    queryFn: ({ signal }) => api(routes.getProfile, { signal }),
+  });
   useEffect(() => {
     if (profile) void saveProfile(profile);
   }, [profile]);

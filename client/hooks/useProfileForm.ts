@@ -11,12 +11,15 @@ import { showRefusal } from "@/lib/form-errors";
 import { keepProfile } from "./useAccount";
 
 /** The phone is as typed, and is read once the base city has given its country. */
-const typedProfile = profileFields.extend({ phone: z.string().trim().min(1, "Enter a phone number.") }).superRefine(
-  (profile, context) => {
-    for (const [name, message] of Object.entries(profileProblems(profile))) context.addIssue({ code: "custom", path: [name], message });
-  },
-  { when: () => true },
-);
+const typedProfile = profileFields
+  .extend({ phone: z.string().trim().min(1, "Enter a phone number.") })
+  .superRefine(
+    (profile, context) => {
+      for (const [name, message] of Object.entries(profileProblems(profile)))
+        context.addIssue({ code: "custom", path: [name], message });
+    },
+    { when: () => true },
+  );
 export type ProfileValues = z.output<typeof typedProfile>;
 
 const BLANK = { display_name: "", business_name: "", base_city: "", phone: "", vehicle_type: null };
@@ -28,14 +31,20 @@ interface ProfileForm {
 
 /** Creates a profile of `role`, or edits the `existing` one. */
 export function useProfileForm(role: Role, existing?: Profile, onSaved?: () => void): ProfileForm {
-  const form = useForm<ProfileValues>({ resolver: zodResolver(typedProfile), defaultValues: existing ?? { ...BLANK, role } });
+  const form = useForm<ProfileValues>({
+    resolver: zodResolver(typedProfile),
+    defaultValues: existing ?? { ...BLANK, role },
+  });
 
   const save = async (values: ProfileValues): Promise<void> => {
     // Looking an unchanged city up again could only move it.
     const unmoved = existing?.base_city === values.base_city;
-    const { country } = unmoved ? existing : await api(routes.resolveAddress, { query: { q: values.base_city } });
+    const { country } = unmoved
+      ? existing
+      : await api(routes.resolveAddress, { query: { q: values.base_city } });
     const phone = readPhone(values.phone, country);
-    if (phone.problem !== undefined) return showRefusal(form, { fields: { phone: phone.problem }, message: "" });
+    if (phone.problem !== undefined)
+      return showRefusal(form, { fields: { phone: phone.problem }, message: "" });
     const body = { ...values, phone: phone.value };
     const changes = { ...body, role: undefined, base_city: unmoved ? undefined : body.base_city };
     await keepProfile(await (existing ? api(routes.editProfile, { body: changes }) : create(body)));
@@ -43,7 +52,12 @@ export function useProfileForm(role: Role, existing?: Profile, onSaved?: () => v
   };
 
   const refuse = (error: ApiError): void =>
-    showRefusal(form, error.code === "address_not_found" ? { fields: { base_city: "We do not know that town. Try the nearest larger one." }, message: "" } : error);
+    showRefusal(
+      form,
+      error.code === "address_not_found"
+        ? { fields: { base_city: "We do not know that town. Try the nearest larger one." }, message: "" }
+        : error,
+    );
 
   return { form, submit: form.handleSubmit((values) => save(values).catch(refuse)) };
 }

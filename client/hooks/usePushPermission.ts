@@ -6,7 +6,8 @@ const KEY = ["push-token"];
 
 /** This device's push token: null without permission, undefined until known. Rechecked on return to the app. */
 export function usePushToken(): string | null | undefined {
-  return useQuery({ queryKey: KEY, queryFn: () => push.register({ ask: false }), networkMode: "always" }).data;
+  return useQuery({ queryKey: KEY, queryFn: () => push.register({ ask: false }), networkMode: "always" })
+    .data;
 }
 
 export async function askForPush(): Promise<boolean> {

@@ -7,6 +7,11 @@ export function Bell(): ReactElement {
   const navigation = useAppNavigation();
   const unread = useAlerts().first?.unread ?? 0;
   return (
-    <IconButton icon="bell" label={unread ? `Alerts, ${unread} unread` : "Alerts"} count={unread} onPress={() => navigation.navigate("Alerts")} />
+    <IconButton
+      icon="bell"
+      label={unread ? `Alerts, ${unread} unread` : "Alerts"}
+      count={unread}
+      onPress={() => navigation.navigate("Alerts")}
+    />
   );
 }

@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { getFocusedRouteNameFromRoute, type ParamListBase, type StackNavigationState } from "@react-navigation/native";
+import {
+  getFocusedRouteNameFromRoute,
+  type ParamListBase,
+  type StackNavigationState,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -17,11 +21,16 @@ import { TabBar } from "./TabBar";
 const Stack = createNativeStackNavigator<StackParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
-const requestIn = (params?: object): string | undefined => (params && "id" in params ? String(params.id) : undefined);
+const requestIn = (params?: object): string | undefined =>
+  params && "id" in params ? String(params.id) : undefined;
 
 function Tabs({ tabs }: { tabs: TabEntry[] }): ReactElement {
   return (
-    <Tab.Navigator backBehavior="history" screenLayout={screenLayout} tabBar={(bar) => <TabBar tabs={tabs} {...bar} />}>
+    <Tab.Navigator
+      backBehavior="history"
+      screenLayout={screenLayout}
+      tabBar={(bar) => <TabBar tabs={tabs} {...bar} />}
+    >
       {tabs.map(({ name, title, component, column }, index) => (
         <Tab.Screen
           key={name}
@@ -30,7 +39,12 @@ function Tabs({ tabs }: { tabs: TabEntry[] }): ReactElement {
           options={{
             title,
             header: ({ options }) => (
-              <AppHeader home={index === 0} title={options.title} column={column} right={options.headerRight?.({ canGoBack: false })} />
+              <AppHeader
+                home={index === 0}
+                title={options.title}
+                column={column}
+                right={options.headerRight?.({ canGoBack: false })}
+              />
             ),
           }}
         />
@@ -81,7 +95,12 @@ export function RoleNavigator({ tabs, stack }: ScreenMap): ReactElement {
           options={{
             title,
             header: ({ options, navigation }) => (
-              <AppHeader title={options.title} column={column} onBack={navigation.goBack} right={options.headerRight?.({ canGoBack: true })} />
+              <AppHeader
+                title={options.title}
+                column={column}
+                onBack={navigation.goBack}
+                right={options.headerRight?.({ canGoBack: true })}
+              />
             ),
           }}
         />

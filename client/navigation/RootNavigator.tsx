@@ -32,8 +32,13 @@ function Container(props: ComponentProps<typeof NavigationContainer<StackParams>
     <SafeAreaView edges={["left", "right"]} style={[styles.page, { backgroundColor: colors.page }]}>
       <StatusBar style={dark ? "light" : "dark"} />
       <NavigationContainer
-        theme={{ ...base, colors: { ...base.colors, background: colors.page, card: colors.page, primary: colors.accent } }}
-        documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · Courier` : "Courier") }}
+        theme={{
+          ...base,
+          colors: { ...base.colors, background: colors.page, card: colors.page, primary: colors.accent },
+        }}
+        documentTitle={{
+          formatter: (options) => (options?.title ? `${options.title} · Courier` : "Courier"),
+        }}
         {...props}
       />
     </SafeAreaView>
@@ -53,7 +58,12 @@ export function RootNavigator(): ReactElement {
   if (profile) {
     const { screens, links } = ROLES[profile.role];
     return (
-      <Container key={profile.id} linking={links} initialState={wanted ? stateFromUrl(wanted, links) : undefined} onReady={() => setWanted(null)}>
+      <Container
+        key={profile.id}
+        linking={links}
+        initialState={wanted ? stateFromUrl(wanted, links) : undefined}
+        onReady={() => setWanted(null)}
+      >
         <RoleNavigator {...screens} />
       </Container>
     );

@@ -50,15 +50,30 @@ export function Sidebar({ tabs, current, onOpen }: Props): ReactElement {
   const { business_name } = useProfile();
   const unread = useAlerts().first?.unread;
   return (
-    <View role="navigation" style={[styles.sidebar, { borderColor: colors.border, paddingTop: top, paddingBottom: bottom }]}>
+    <View
+      role="navigation"
+      style={[styles.sidebar, { borderColor: colors.border, paddingTop: top, paddingBottom: bottom }]}
+    >
       <View style={styles.block}>
         <Wordmark />
       </View>
       <Stack role="tablist" gap="xs" grow>
         {tabs.map(({ name, title, label = title, icon }) => (
-          <Item key={name} label={label} icon={icon} selected={current === name} onPress={() => onOpen(name)} />
+          <Item
+            key={name}
+            label={label}
+            icon={icon}
+            selected={current === name}
+            onPress={() => onOpen(name)}
+          />
         ))}
-        <Item label="Alerts" icon="bell" count={unread} selected={current === "Alerts"} onPress={() => onOpen("Alerts")} />
+        <Item
+          label="Alerts"
+          icon="bell"
+          count={unread}
+          selected={current === "Alerts"}
+          onPress={() => onOpen("Alerts")}
+        />
       </Stack>
       <SignOut>
         {(signOut) => (

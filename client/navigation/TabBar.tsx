@@ -7,21 +7,42 @@ import { useTheme } from "@/contexts/ThemeContext";
 import { useWide } from "@/hooks/useWide";
 import type { TabEntry } from "./screen-map";
 
-export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & { tabs: TabEntry[] }): ReactElement {
+export function TabBar({
+  tabs,
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps & { tabs: TabEntry[] }): ReactElement {
   const { colors } = useTheme();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const wide = useWide();
   return (
     <View onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}>
       {!wide && (
-        <View role="tablist" style={[styles.bar, { backgroundColor: colors.page, paddingBottom: insets.bottom }]}>
+        <View
+          role="tablist"
+          style={[styles.bar, { backgroundColor: colors.page, paddingBottom: insets.bottom }]}
+        >
           {tabs.map(({ name, title, label = title, icon }, index) => {
             const selected = state.index === index;
             const color = selected ? "accent" : "muted";
             return (
-              <Touchable key={name} role="tab" aria-selected={selected} aria-label={label} onPress={() => navigation.navigate(name)} style={styles.tab}>
+              <Touchable
+                key={name}
+                role="tab"
+                aria-selected={selected}
+                aria-label={label}
+                onPress={() => navigation.navigate(name)}
+                style={styles.tab}
+              >
                 <Icon name={icon} size={24} color={color} />
-                <Text variant="caption" color={color} bold={selected} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                <Text
+                  variant="caption"
+                  color={color}
+                  bold={selected}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                >
                   {label}
                 </Text>
               </Touchable>
@@ -36,5 +57,12 @@ export function TabBar({ tabs, state, navigation, insets }: BottomTabBarProps & 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", paddingHorizontal: spacing.xs },
   // Each starts from its label's width, so that "Marketplace" fits beside four others at 320 px.
-  tab: { flexGrow: 1, flexShrink: 1, minWidth: sizes.button, alignItems: "center", gap: 2, paddingVertical: spacing.sm },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.button,
+    alignItems: "center",
+    gap: 2,
+    paddingVertical: spacing.sm,
+  },
 });

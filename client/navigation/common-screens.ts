@@ -15,6 +15,11 @@ export const COMMON_SCREENS: ScreenMap = {
     // { name: "Rate", path: "history/:id/rate", title: "Rate", component: RateScreen },
     { name: "Alerts", path: "alerts", title: "Alerts", component: AlertsScreen },
     { name: "EditProfile", path: "account/profile", title: "Edit profile", component: EditProfileScreen },
-    { name: "ChangePassword", path: "account/password", title: "Change password", component: ChangePasswordScreen },
+    {
+      name: "ChangePassword",
+      path: "account/password",
+      title: "Change password",
+      component: ChangePasswordScreen,
+    },
   ],
 };

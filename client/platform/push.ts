@@ -1,4 +1,10 @@
-import notifee, { AndroidImportance, AuthorizationStatus, EventType, type Event, type Notification } from "@notifee/react-native";
+import notifee, {
+  AndroidImportance,
+  AuthorizationStatus,
+  EventType,
+  type Event,
+  type Notification,
+} from "@notifee/react-native";
 import { Linking, Platform } from "react-native";
 import type { Alert } from "@shared/contract/notifications";
 
@@ -40,7 +46,9 @@ notifee.onForegroundEvent(onEvent);
 notifee.onBackgroundEvent(onEvent);
 
 async function register({ ask }: { ask: boolean }): Promise<string | null> {
-  const { authorizationStatus } = await (ask ? notifee.requestPermission() : notifee.getNotificationSettings());
+  const { authorizationStatus } = await (ask
+    ? notifee.requestPermission()
+    : notifee.getNotificationSettings());
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED ? `local:${Platform.OS}` : null;
 }
 
@@ -56,9 +64,14 @@ export const push: LocalPushGateway = {
   },
   async raise({ id, title, body, kind, request_id }) {
     if (!(await register({ ask: false }))) return false;
-    const channelId = await notifee.createChannel({ id: "alerts", name: "Bids and deliveries", importance: AndroidImportance.HIGH });
+    const channelId = await notifee.createChannel({
+      id: "alerts",
+      name: "Bids and deliveries",
+      importance: AndroidImportance.HIGH,
+    });
     // Android draws a notification's text as HTML, and these hold what other users typed.
-    const plain = (text: string): string => (Platform.OS === "android" ? text.replaceAll("&", "&amp;").replaceAll("<", "&lt;") : text);
+    const plain = (text: string): string =>
+      Platform.OS === "android" ? text.replaceAll("&", "&amp;").replaceAll("<", "&lt;") : text;
     await notifee.displayNotification({
       id: String(id),
       title: plain(title),

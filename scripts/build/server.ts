@@ -6,7 +6,10 @@ import { filesIn } from "../run";
 export async function buildServer(): Promise<void> {
   const workers = filesIn(packagePath("server")).filter((file) => file.endsWith("-worker.ts"));
   await build({
-    entryPoints: [{ in: packagePath("server/index.ts"), out: "courier" }, ...workers.map((file) => ({ in: file, out: basename(file, ".ts") }))],
+    entryPoints: [
+      { in: packagePath("server/index.ts"), out: "courier" },
+      ...workers.map((file) => ({ in: file, out: basename(file, ".ts") })),
+    ],
     outdir: packagePath("dist"),
     outExtension: { ".js": ".mjs" },
     tsconfig: packagePath("server/tsconfig.json"),

@@ -32,7 +32,9 @@ async function precompress(file: string): Promise<void> {
   const bytes = await readFile(file);
   await Promise.all([
     promisify(gzip)(bytes, { level: 9 }).then((packed) => writeFile(`${file}.gz`, packed)),
-    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }).then((packed) => writeFile(`${file}.br`, packed)),
+    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }).then((packed) =>
+      writeFile(`${file}.br`, packed),
+    ),
   ]);
 }
 
@@ -42,5 +44,9 @@ export async function buildWeb(): Promise<void> {
   }
   await rm(join(WEB, "metadata.json"));
   await writeServiceWorker();
-  await Promise.all(filesIn(WEB).filter((file) => COMPRESSIBLE.test(file)).map(precompress));
+  await Promise.all(
+    filesIn(WEB)
+      .filter((file) => COMPRESSIBLE.test(file))
+      .map(precompress),
+  );
 }

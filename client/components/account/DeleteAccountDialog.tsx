@@ -33,7 +33,14 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
       onConfirm={submit}
       onCancel={onClose}
     >
-      <FormField control={form.control} name="password" label="Password" password autoComplete="current-password" onSubmitEditing={() => submit()} />
+      <FormField
+        control={form.control}
+        name="password"
+        label="Password"
+        password
+        autoComplete="current-password"
+        onSubmitEditing={() => submit()}
+      />
     </ConfirmDialog>
   );
 }

@@ -15,7 +15,15 @@ import { MenuRow } from "../MenuRow";
 import { ErrorNotice } from "../Notice";
 import { Text } from "../Text";
 
-function AlertSwitch({ name, icon, title }: { name: "notify_bids" | "notify_jobs"; icon: IconName; title: string }): ReactElement {
+function AlertSwitch({
+  name,
+  icon,
+  title,
+}: {
+  name: "notify_bids" | "notify_jobs";
+  icon: IconName;
+  title: string;
+}): ReactElement {
   const { colors } = useTheme();
   const saved = useProfile()[name];
   const write = useWrite(routes.editProfile, { onSuccess: keepProfile });
@@ -66,7 +74,11 @@ export function NotificationSettings(): ReactElement {
           <MenuRow
             icon="bell-off"
             title="Allow notifications"
-            hint={refused && !push.openSettings ? "Your browser blocks them. Allow them in this site's settings, beside the address bar." : "Until then, alerts show as banners inside the app."}
+            hint={
+              refused && !push.openSettings
+                ? "Your browser blocks them. Allow them in this site's settings, beside the address bar."
+                : "Until then, alerts show as banners inside the app."
+            }
             onPress={allow}
           />
         </>

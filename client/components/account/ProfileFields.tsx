@@ -10,20 +10,55 @@ import { Labelled } from "../Labelled";
 
 const VEHICLE_OPTIONS = VEHICLES.map((value) => ({ value, label: VEHICLE_WORDS[value] }));
 
-export function ProfileFields({ role, control }: { role: Role; control: Control<ProfileValues> }): ReactElement {
+export function ProfileFields({
+  role,
+  control,
+}: {
+  role: Role;
+  control: Control<ProfileValues>;
+}): ReactElement {
   return (
     <>
-      <FormField control={control} name="display_name" label="Your name" autoComplete="name" autoCapitalize="words" />
-      <FormField control={control} name="business_name" label={role === "vendor" ? "Business name" : "Business or fleet name"} autoCapitalize="words" />
-      <FormField control={control} name="base_city" label="Base city" hint="Add the region or country if several share the name." autoCapitalize="words" />
-      <FormField control={control} name="phone" label="Phone" hint="Shown only to the other party of an awarded job." inputMode="tel" autoComplete="tel" />
+      <FormField
+        control={control}
+        name="display_name"
+        label="Your name"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="business_name"
+        label={role === "vendor" ? "Business name" : "Business or fleet name"}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="base_city"
+        label="Base city"
+        hint="Add the region or country if several share the name."
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="phone"
+        label="Phone"
+        hint="Shown only to the other party of an awarded job."
+        inputMode="tel"
+        autoComplete="tel"
+      />
       {role === "operator" && (
         <Controller
           control={control}
           name="vehicle_type"
           render={({ field, fieldState }) => (
             <Labelled label="Vehicle" error={fieldState.error?.message}>
-              <Chips label="Vehicle" options={VEHICLE_OPTIONS} value={field.value} onChange={field.onChange} />
+              <Chips
+                label="Vehicle"
+                options={VEHICLE_OPTIONS}
+                value={field.value}
+                onChange={field.onChange}
+              />
             </Labelled>
           )}
         />

@@ -25,8 +25,19 @@ export function ServerAddress(): ReactElement {
 
   return (
     <>
-      <Button title={current ? `Server: ${current.replace("https://", "")}` : "Choose a server"} variant="plain" small icon="server" onPress={() => setOpen(true)} />
-      <Sheet visible={open} title="Server" onClose={() => setOpen(false)} footer={<Button title="Use this server" grow onPress={save} />}>
+      <Button
+        title={current ? `Server: ${current.replace("https://", "")}` : "Choose a server"}
+        variant="plain"
+        small
+        icon="server"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={open}
+        title="Server"
+        onClose={() => setOpen(false)}
+        footer={<Button title="Use this server" grow onPress={save} />}
+      >
         <Field
           label="Server address"
           hint="Whoever runs your marketplace can tell you."

@@ -13,7 +13,12 @@ export function SignInScreen(): ReactElement {
       tagline="Post a delivery, compare bids, and follow it to the door."
       notice={expired && <Notice>You were signed out. Sign in again to carry on where you left off.</Notice>}
     >
-      <Button title="New here? Create an account" variant="plain" small onPress={() => navigation.navigate("SignUp")} />
+      <Button
+        title="New here? Create an account"
+        variant="plain"
+        small
+        onPress={() => navigation.navigate("SignUp")}
+      />
     </CredentialsForm>
   );
 }

@@ -7,7 +7,12 @@ export function SignUpScreen(): ReactElement {
   const navigation = useAppNavigation();
   return (
     <CredentialsForm creating title="Join Courier" tagline="One account sends parcels, or delivers them.">
-      <Button title="I already have an account" variant="plain" small onPress={() => navigation.navigate("SignIn")} />
+      <Button
+        title="I already have an account"
+        variant="plain"
+        small
+        onPress={() => navigation.navigate("SignIn")}
+      />
     </CredentialsForm>
   );
 }

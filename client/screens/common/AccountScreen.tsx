@@ -52,14 +52,23 @@ export function AccountScreen(): ReactElement {
           <Card>
             <MenuRow icon="user" title="Edit profile" onPress={() => navigation.navigate("EditProfile")} />
             <Divider />
-            <MenuRow icon="lock" title="Change password" onPress={() => navigation.navigate("ChangePassword")} />
+            <MenuRow
+              icon="lock"
+              title="Change password"
+              onPress={() => navigation.navigate("ChangePassword")}
+            />
           </Card>
         </Section>
         <Section title="Notifications">
           <NotificationSettings />
         </Section>
         <Section title="Theme">
-          <Chips label="Theme" options={THEMES} value={theme} onChange={(chosen) => usePreferences.setState({ theme: chosen })} />
+          <Chips
+            label="Theme"
+            options={THEMES}
+            value={theme}
+            onChange={(chosen) => usePreferences.setState({ theme: chosen })}
+          />
         </Section>
         <Card>
           <SignOut>{(signOut) => <MenuRow icon="log-out" title="Sign out" onPress={signOut} />}</SignOut>

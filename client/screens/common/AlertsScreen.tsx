@@ -47,11 +47,16 @@ export function AlertsScreen(): ReactElement {
   useEffect(() => {
     if (!newestUnread || !online || !focused) return;
     // If it fails, they simply stay unread.
-    api(routes.markAlertsRead, { body: { up_to: newestUnread } }).then(() => refresh(keys.alerts), () => undefined);
+    api(routes.markAlertsRead, { body: { up_to: newestUnread } }).then(
+      () => refresh(keys.alerts),
+      () => undefined,
+    );
   }, [newestUnread, online, focused]);
 
   // Those read on this visit keep their mark until the next.
-  const [lastRead] = useState(() => alerts.items.find(({ read_at }) => read_at)?.id ?? (alerts.data ? 0 : Infinity));
+  const [lastRead] = useState(
+    () => alerts.items.find(({ read_at }) => read_at)?.id ?? (alerts.data ? 0 : Infinity),
+  );
   const isFresh = ({ id, read_at }: Alert): boolean => !read_at || id > lastRead;
   return (
     <List
@@ -59,7 +64,9 @@ export function AlertsScreen(): ReactElement {
       items={alerts.items}
       keyOf={({ id }) => String(id)}
       renderItem={(alert) => <AlertCard alert={alert} fresh={isFresh(alert)} />}
-      empty={<EmptyState icon="bell" title="No alerts yet" hint="News of your bids and deliveries is kept here." />}
+      empty={
+        <EmptyState icon="bell" title="No alerts yet" hint="News of your bids and deliveries is kept here." />
+      }
     />
   );
 }

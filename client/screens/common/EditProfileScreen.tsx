@@ -27,12 +27,33 @@ export function EditProfileScreen(): ReactElement {
     <Screen footer={<Button title="Save" grow loading={isSubmitting} onPress={submit} />}>
       <ErrorNotice error={errors.root} />
       <ProfileFields role={profile.role} control={form.control} />
-      <FormField control={form.control} name="time_zone" label="Time zone" hint="Times and figures are shown in it. For example Europe/London." autoCapitalize="none" autoCorrect={false} />
+      <FormField
+        control={form.control}
+        name="time_zone"
+        label="Time zone"
+        hint="Times and figures are shown in it. For example Europe/London."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       {profile.role === "vendor" && (
-        <FormField control={form.control} name="currency" label="Currency" hint="For new requests. For example GBP." autoCapitalize="characters" autoCorrect={false} />
+        <FormField
+          control={form.control}
+          name="currency"
+          label="Currency"
+          hint="For new requests. For example GBP."
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
       )}
       {leaving && (
-        <ConfirmDialog title="Discard your changes?" confirmLabel="Discard" cancelLabel="Keep editing" danger onConfirm={() => navigation.dispatch(leaving)} onCancel={() => setLeaving(null)} />
+        <ConfirmDialog
+          title="Discard your changes?"
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          danger
+          onConfirm={() => navigation.dispatch(leaving)}
+          onCancel={() => setLeaving(null)}
+        />
       )}
     </Screen>
   );
