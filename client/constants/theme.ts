@@ -51,6 +51,9 @@ const light = {
     warning: "#B45309",
     star: "#FBBF24",
     strip: "#EBF8FF",
+    land: "#EDF2EF",
+    builtUp: "#DFE5E3",
+    sea: "#CFE3FB",
     backdrop: "rgba(17, 24, 39, 0.5)",
   },
   accents: {
@@ -80,6 +83,9 @@ const dark: typeof light = {
     warning: "#FBBF24",
     star: "#FBBF24",
     strip: "#1F2937",
+    land: "#1F2937",
+    builtUp: "#293546",
+    sea: "#14233F",
     backdrop: "rgba(0, 0, 0, 0.65)",
   },
   accents: {

@@ -71,7 +71,9 @@ function listRegions(): Omit<Lists, "zones"> & { rows: Map<string, number>; name
 /** Packs GeoNames' towns into the one file that the server reads. */
 export async function buildGazetteer(): Promise<void> {
   const { regions, countries, rows, names: regionKeys } = listRegions();
-  const towns = readTowns().filter((town) => rows.has(town.countryCode) && !GONE.has(town.featureCode));
+  const towns = readTowns()
+    .filter((town) => rows.has(town.countryCode) && !GONE.has(town.featureCode))
+    .sort((a, b) => b.population - a.population);
 
   const zones = [...new Set(towns.map((town) => town.timezone))];
   const tree = new KDBush(towns.length, 16, Float32Array);

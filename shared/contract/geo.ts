@@ -27,6 +27,17 @@ const query = z.object({
   lng: queryNumber(longitude).optional(),
 });
 
+const mapBounds = z.object({
+  south: queryNumber(latitude),
+  west: queryNumber(longitude),
+  north: queryNumber(latitude),
+  east: queryNumber(longitude),
+});
+export type MapBounds = z.output<typeof mapBounds>;
+
+const MapTown = z.object({ name: z.string(), lat: z.number(), lng: z.number(), population: z.int() });
+export type MapTown = z.output<typeof MapTown>;
+
 export const geoRoutes = {
   resolveAddress: route({
     method: "get",
@@ -43,5 +54,13 @@ export const geoRoutes = {
     access: "account",
     query,
     output: page(Place),
+  }),
+  mapTowns: route({
+    method: "get",
+    path: "/geo/towns",
+    summary: "The largest towns in a box, to label a map",
+    access: "account",
+    query: mapBounds,
+    output: page(MapTown),
   }),
 };

@@ -22,6 +22,11 @@ export function metresBetween(a: Point, b: Point): number {
   return 2 * EARTH_RADIUS_METRES * Math.asin(Math.min(1, Math.sqrt(half)));
 }
 
+/** Roughly how far a town of this size reaches from its centre. */
+export function townRadiusMetres(population: number): number {
+  return 150 + 7 * Math.sqrt(population);
+}
+
 export type End = "pickup" | "dropoff";
 export type Pins = Record<`${End}_${"lat" | "lng"}`, number>;
 

@@ -1,3 +1,4 @@
+import type { MapBounds } from "@shared/contract/geo";
 import type { Point } from "@shared/rules/distance";
 import { around } from "geokdbush";
 import KDBush from "kdbush";
@@ -12,13 +13,6 @@ export interface Town extends Point {
   country: string;
   time_zone: string;
   currency: string;
-}
-
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
 }
 
 /** A copy, so that the file's own buffer can be freed once its text is decoded. */
@@ -84,7 +78,7 @@ export class Gazetteer {
     return around(this.tree, lng, lat, count, km);
   }
 
-  within({ south, west, north, east }: Bounds): number[] {
+  within({ south, west, north, east }: MapBounds): number[] {
     return this.tree.range(west, south, east, north);
   }
 

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
-import { metresBetween, type Point } from "@shared/rules/distance";
-import type { Precision } from "@shared/rules/request";
+import type { MapBounds, MapTown, Place as PlaceView } from "@shared/contract/geo";
+import { metresBetween, townRadiusMetres, type Point } from "@shared/rules/distance";
+import { plusCodeTown, readPin } from "@shared/rules/pin";
 import { AddressReader, type Match } from "./address-reader";
 import { Gazetteer, type Town } from "./gazetteer";
 import { GAZETTEER_PATH } from "./gazetteer-file";
@@ -9,29 +10,25 @@ export type { Town };
 
 const SUGGESTIONS = 8;
 const NEIGHBOURS = 6;
+const MAP_TOWNS = 150;
+/** A named town is believed while the pin is within this many of its radii. */
+const NAMED_REACH = 3;
 
-export interface Place extends Point {
-  address: string;
-  area: string;
-  region: string;
-  country: string;
-  precision: Precision;
-  /** The text names a town and nothing within it. */
-  town_only: boolean;
-  town: Town;
-}
+export type Place = PlaceView & { town: Town };
 
 export class Geocoder {
   constructor(private readonly gazetteer: Gazetteer) {}
 
   /** The one place that an address names, with the text as typed. */
   resolve(address: string, near?: Point): Place | null {
+    if (readPin(address)) return this.pinned(address, near);
     const [best] = new AddressReader(this.gazetteer, address, near).forgiving();
     return best ? this.place(address.trim(), best) : null;
   }
 
   /** Places that a part-typed address may name. A town's name is finished or corrected; the rest stays. */
   search(address: string, near?: Point): Place[] {
+    if (readPin(address)) return [this.pinned(address, near)].filter((place) => !!place);
     const reader = new AddressReader(this.gazetteer, address, near);
     const named = reader.forgiving();
     const sure = named.filter((match) => match.isLikely && match.spelling === "exact");
@@ -56,8 +53,30 @@ export class Geocoder {
   areaOf(address: string, pin: Point): string {
     const named = new AddressReader(this.gazetteer, address, pin)
       .exact()
-      .find(({ town }) => this.remoteness(town, pin) <= 3);
+      .find(({ town }) => this.remoteness(town, pin) <= NAMED_REACH);
     return this.gazetteer.name(named?.town ?? this.townAt(pin));
+  }
+
+  /** The largest towns in a box, largest first. */
+  townsWithin(bounds: MapBounds): MapTown[] {
+    const { gazetteer } = this;
+    const towns = gazetteer.within(bounds);
+    // Towns are stored largest first.
+    return [...Int32Array.from(towns).sort().subarray(0, MAP_TOWNS)].map((town) => ({
+      name: gazetteer.name(town),
+      population: gazetteer.population(town),
+      ...gazetteer.point(town),
+    }));
+  }
+
+  /** Coordinates, a map link or a plus code, typed where an address was asked for. */
+  private pinned(address: string, near?: Point): Place | null {
+    const named = plusCodeTown(address);
+    const [match] = named ? new AddressReader(this.gazetteer, named, near).forgiving() : [];
+    const pin = readPin(address, named ? match && this.gazetteer.point(match.town) : near)?.value;
+    if (!pin) return null;
+    const place = this.place(address.trim(), { town: this.townAt(pin), townOnly: false });
+    return { ...place, ...pin, precision: "exact" };
   }
 
   private townAt(point: Point): number {
@@ -69,11 +88,11 @@ export class Geocoder {
 
   /** How far a point is from a town's centre, in that town's radii: a city reaches further than a village. */
   private remoteness(town: number, point: Point): number {
-    const radius = 1500 + 5 * Math.sqrt(this.gazetteer.population(town));
+    const radius = 1500 + townRadiusMetres(this.gazetteer.population(town));
     return metresBetween(this.gazetteer.point(town), point) / radius;
   }
 
-  private place(address: string, match: Match): Place {
+  private place(address: string, match: Pick<Match, "town" | "townOnly">): Place {
     const town = this.gazetteer.describe(match.town);
     const { lat, lng, name: area, region, country } = town;
     return { address, lat, lng, area, region, country, precision: "city", town_only: match.townOnly, town };
