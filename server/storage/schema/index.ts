@@ -1,0 +1,4 @@
+export * from "./accounts";
+export * from "./columns";
+export * from "./jobs";
+export * from "./requests";
