@@ -20,6 +20,19 @@ FOR EACH ROW WHEN (
     IS DISTINCT FROM (NEW.awarded_bid_id, NEW.operator_id, NEW.agreed_amount, NEW.currency)
 ) EXECUTE FUNCTION refuse_change('The winner and the agreed price cannot be changed');
 --> statement-breakpoint
+CREATE TRIGGER terms_are_fixed BEFORE UPDATE OF
+  reference, vendor_id, pickup_address, dropoff_address, recipient_name, description, size, pickup_from, deliver_by
+ON requests FOR EACH ROW WHEN (OLD.status <> 'open')
+EXECUTE FUNCTION refuse_change('Only an open request can be edited');
+--> statement-breakpoint
+-- An accept names a version, so that version must stand for one set of terms.
+CREATE TRIGGER new_terms_are_a_new_version BEFORE UPDATE OF amount, pickup_eta, delivery_eta, note ON bids
+FOR EACH ROW WHEN (
+  NEW.version <= OLD.version
+  AND (OLD.amount, OLD.pickup_eta, OLD.delivery_eta, OLD.note)
+    IS DISTINCT FROM (NEW.amount, NEW.pickup_eta, NEW.delivery_eta, NEW.note)
+) EXECUTE FUNCTION refuse_change('A bid with new terms needs a new version');
+--> statement-breakpoint
 CREATE TRIGGER end_is_final BEFORE UPDATE OF status ON requests
 FOR EACH ROW WHEN (OLD.ended_at IS NOT NULL AND OLD.status <> NEW.status)
 EXECUTE FUNCTION refuse_change('An ended request cannot be reopened');

@@ -1,3 +1,5 @@
+import { TrackingScreen } from "@/screens/vendor/TrackingScreen";
+import { VendorRequestScreen } from "@/screens/vendor/VendorRequestScreen";
 import { COMMON_SCREENS } from "./common-screens";
 import type { ScreenMap } from "./screen-map";
 
@@ -8,8 +10,8 @@ export const VENDOR_SCREENS: ScreenMap = {
     ...COMMON_SCREENS.tabs,
   ],
   stack: [
-    // { name: "VendorRequest", path: "requests/:id", title: "Request", component: VendorRequestScreen },
-    // { name: "Tracking", path: "requests/:id/tracking", title: "Tracking", component: TrackingScreen },
+    { name: "VendorRequest", path: "requests/:id", title: "Request", component: VendorRequestScreen },
+    { name: "Tracking", path: "requests/:id/tracking", title: "Tracking", component: TrackingScreen },
 
     // { name: "EditRequest", path: "requests/:id/edit", title: "Edit request", component: EditRequestScreen },
 
