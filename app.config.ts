@@ -18,7 +18,13 @@ const config: ExpoConfig = {
   scheme: "courier",
   icon: "./client/assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Plain HTTP reaches only the local network, where a development server is.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -30,6 +36,7 @@ const config: ExpoConfig = {
     allowBackup: false,
     // The location task is a persisted job, which Android schedules only with this.
     permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
   },
   web: { bundler: "metro", output: "single", favicon: "./client/assets/favicon.png" },
   plugins: [
@@ -49,6 +56,7 @@ const config: ExpoConfig = {
           "Courier uses your position to find requests near you, to place a pin, and to show a sender where their parcel is.",
         locationAlwaysAndWhenInUsePermission: ALWAYS,
         locationAlwaysPermission: ALWAYS,
+        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
