@@ -27,3 +27,8 @@ export function readQr(scanned: string): CodeProof | null {
   const handover = HANDOVERS.find((known) => known === step);
   return request_id && handover && salt && code ? { request_id, handover, salt, code } : null;
 }
+
+/** When the lock ends, or null if none is running. */
+export function runningLock({ locked_until }: { locked_until: string | null }, now: number): string | null {
+  return locked_until && Date.parse(locked_until) > now ? locked_until : null;
+}

@@ -1,4 +1,5 @@
 import { LIMITS } from "./limits";
+import { iso } from "./time";
 
 export const ROLES = ["vendor", "operator"] as const;
 export type Role = (typeof ROLES)[number];
@@ -100,4 +101,10 @@ export function lateBy(delivery: { deliver_by: string; ended_at: string }): numb
 
 export function wasRecordedOffline(event: { at: string; occurred_at: string }): boolean {
   return Date.parse(event.at) - Date.parse(event.occurred_at) > LIMITS.recordedOfflineAfter;
+}
+
+/** The last moment to rate a delivery, counted from when the server took it. */
+export function ratingClosesAt(request: { status: Status; end_received_at: string | null }): string | null {
+  const { status, end_received_at: taken } = request;
+  return status === "delivered" && taken ? iso(Date.parse(taken) + LIMITS.ratingWindow) : null;
 }

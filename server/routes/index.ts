@@ -1,0 +1,21 @@
+import { accountRoutes } from "./accounts";
+import { bidRoutes } from "./bids";
+import { geoRoutes } from "./geo";
+import type { RouteKit } from "./http/registry";
+import { jobRoutes } from "./jobs";
+import { notificationRoutes } from "./notifications";
+import { photoRoutes } from "./photos";
+import { requestRoutes } from "./requests";
+import { serviceRoutes } from "./service";
+
+/** Express tries them in this order, so the busiest come first. */
+export const ROUTE_MODULES: ((kit: RouteKit) => void)[] = [
+  requestRoutes,
+  bidRoutes,
+  jobRoutes,
+  notificationRoutes,
+  geoRoutes,
+  photoRoutes,
+  accountRoutes,
+  serviceRoutes,
+];

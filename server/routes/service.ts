@@ -1,0 +1,15 @@
+import { routes } from "@shared/contract";
+import { checkDatabase } from "../services/health";
+import { openApiDocument } from "./http/open-api";
+import type { RouteKit } from "./http/registry";
+
+export function serviceRoutes({ on, context, mapTileUrl }: RouteKit): void {
+  let document: Record<string, unknown> | undefined;
+
+  on(routes.health, async () => {
+    await checkDatabase(context);
+    return { status: "ok" as const };
+  });
+  on(routes.config, () => ({ map_tile_url: mapTileUrl }));
+  on(routes.openApi, () => (document ??= openApiDocument()));
+}

@@ -1,0 +1,91 @@
+import { iso } from "@shared/rules/time";
+import type { Notice } from "../realtime/notice";
+import { Refusal } from "../refusal";
+import type { Db } from "../storage/database";
+import { insertAlerts, type NewAlert } from "../storage/notifications";
+import { findOutcome, insertOutcome, type Outcome } from "../storage/outcomes";
+import type { Context } from "./context";
+
+/** One transaction, with the news that it will publish if it commits. */
+export interface Work extends Pick<Context, "clock" | "geocoder"> {
+  tx: Db;
+  notices: Notice[];
+  alerts: NewAlert[];
+}
+
+export async function transact<T>(context: Context, act: (work: Work) => Promise<T>): Promise<T> {
+  const { clock, geocoder } = context;
+  const notices: Notice[] = [];
+  const result = await context.database.transaction(async (tx) => {
+    const alerts: NewAlert[] = [];
+    const value = await act({ tx, clock, geocoder, notices, alerts });
+    if (alerts.length > 0) await insertAlerts(tx, alerts, iso(clock()));
+    for (const { profile_id, request_id } of alerts) {
+      notices.push({ to: profile_id, message: { type: "notification", request_id } });
+    }
+    return value;
+  });
+  context.publish(notices);
+  return result;
+}
+
+/**
+ * A write gives the ids that its answer is rebuilt from. A refusal that it throws undoes its work; one
+ * that it returns keeps it, as a wrong code must.
+ */
+export type Write<Ids extends string[]> = (work: Work) => Promise<Ids | Refusal>;
+
+export interface Attempt {
+  account_id: string;
+  key: string;
+  /** A digest of the call, to tell a retry from another call under the same key. */
+  fingerprint: string;
+}
+
+/** Undoes a write that a simultaneous call with its key has beaten. */
+class Overtaken extends Error {}
+
+function toOutcome(result: string[] | Refusal): Omit<Outcome, "fingerprint"> {
+  return result instanceof Refusal ? { ids: [], error: result.body } : { ids: result, error: null };
+}
+
+/** An entry turned away during a lock may be sent again under its key once the lock is over. */
+function isFinal({ body }: Refusal): boolean {
+  return body.code !== "code_locked" && body.code !== "unauthenticated";
+}
+
+async function settle(context: Context, attempt: Attempt, write: Write<string[]>): Promise<Outcome> {
+  const { db } = context.database;
+  const earlier = (): Promise<Outcome | undefined> => findOutcome(db, attempt.account_id, attempt.key);
+  async function store(into: Db, result: string[] | Refusal): Promise<Outcome | undefined> {
+    const outcome = { ...attempt, ...toOutcome(result), created_at: iso(context.clock()) };
+    return (await insertOutcome(into, outcome)) ? outcome : undefined;
+  }
+
+  try {
+    return (
+      (await earlier()) ??
+      (await transact(context, async (work) => {
+        const outcome = await store(work.tx, await write(work));
+        if (!outcome) throw new Overtaken();
+        return outcome;
+      }))
+    );
+  } catch (error) {
+    if (!(error instanceof Refusal || error instanceof Overtaken)) throw error;
+    const stored = error instanceof Refusal && isFinal(error) ? await store(db, error) : undefined;
+    const outcome = stored ?? (await earlier());
+    if (!outcome) throw error;
+    return outcome;
+  }
+}
+
+/** Every write goes through here: look up its key, act, store the outcome, commit, publish. */
+export async function writeOnce<Ids extends string[]>(context: Context, attempt: Attempt | null, write: Write<Ids>): Promise<Ids> {
+  const outcome = attempt ? await settle(context, attempt, write) : toOutcome(await transact(context, write));
+  if (attempt && "fingerprint" in outcome && outcome.fingerprint !== attempt.fingerprint) {
+    throw new Refusal("idempotency_key_reused", "That Idempotency-Key was used for a different call. Use a new one.");
+  }
+  if (outcome.error) throw new Refusal(outcome.error.code, outcome.error.message, outcome.error);
+  return outcome.ids as Ids;
+}
