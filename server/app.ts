@@ -42,7 +42,13 @@ export async function createApp({ database, clock, logger, settings }: AppParts)
   const { publicUrl, trustProxy = false, rateLimitFactor, mapTileUrl = null } = settings;
   const app = express();
   const server = createServer(app);
-  const context: Context = { database, clock, publicUrl, geocoder: await loadGeocoder(), publish: (notices) => fanOut.publish(notices) };
+  const context: Context = {
+    database,
+    clock,
+    publicUrl,
+    geocoder: await loadGeocoder(),
+    publish: (notices) => fanOut.publish(notices),
+  };
   const hub = startHub(server, {
     identify: (token) => identify(context, token),
     maySee: ({ tokenHash }, requestId) => mayWatch(context, tokenHash, requestId),
@@ -57,7 +63,9 @@ export async function createApp({ database, clock, logger, settings }: AppParts)
   app.use(webApp(packagePath("dist/web")), (_request, _response, next) => next(notFound("route")));
   app.use(answerErrors(logger));
 
-  const stopSchedule = startSchedule(context, (error) => logger.error({ fault: describeFault(error) }, "Scheduled work failed"));
+  const stopSchedule = startSchedule(context, (error) =>
+    logger.error({ fault: describeFault(error) }, "Scheduled work failed"),
+  );
 
   async function close(): Promise<void> {
     const drained = new Promise((resolve) => server.close(resolve));

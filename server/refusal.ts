@@ -13,7 +13,11 @@ export class Refusal extends Error {
 
 export function invalid(fields: Problems): Refusal {
   const [first = "", ...others] = Object.values(fields);
-  return new Refusal("invalid", others.length ? `${others.length + 1} fields need correcting. ${first}` : first, { fields });
+  return new Refusal(
+    "invalid",
+    others.length ? `${others.length + 1} fields need correcting. ${first}` : first,
+    { fields },
+  );
 }
 
 export function requireValid(problems: Problems): void {
@@ -31,7 +35,10 @@ export function unauthenticated(): Refusal {
 
 export class RateLimited extends Refusal {
   constructor(readonly retryAfterSeconds: number) {
-    const wait = retryAfterSeconds > 90 ? `${Math.ceil(retryAfterSeconds / 60)} minutes` : `${retryAfterSeconds} seconds`;
+    const wait =
+      retryAfterSeconds > 90
+        ? `${Math.ceil(retryAfterSeconds / 60)} minutes`
+        : `${retryAfterSeconds} seconds`;
     super("rate_limited", `Too many tries. Wait ${wait} and try again.`);
   }
 }

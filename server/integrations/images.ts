@@ -4,7 +4,9 @@ import { invalid, Refusal } from "../refusal";
 
 // Only these three decoders ever see an upload. Sharp would otherwise also take SVG, TIFF and more.
 sharp.block({ operation: ["VipsForeignLoad"] });
-sharp.unblock({ operation: ["VipsForeignLoadJpegBuffer", "VipsForeignLoadPngBuffer", "VipsForeignLoadWebpBuffer"] });
+sharp.unblock({
+  operation: ["VipsForeignLoadJpegBuffer", "VipsForeignLoadPngBuffer", "VipsForeignLoadWebpBuffer"],
+});
 sharp.cache(false);
 
 const TOO_MANY_PIXELS = /pixel limit/;

@@ -31,7 +31,8 @@ export async function startFanOut(engine: Engine, receiver: Receiver): Promise<F
 
   const self = randomUUID();
   const closing = new AbortController();
-  const pause = (ms: number): Promise<void> => sleep(ms, undefined, { signal: closing.signal }).catch(() => {});
+  const pause = (ms: number): Promise<void> =>
+    sleep(ms, undefined, { signal: closing.signal }).catch(() => {});
   let waiting: Notice[] = [];
   let sending: Promise<void> | undefined;
 

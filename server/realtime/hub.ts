@@ -1,6 +1,11 @@
 import type { Server } from "node:http";
 import { WebSocketServer, type RawData, type WebSocket } from "ws";
-import { ClientMessage, SOCKET_PATH, SOCKET_UNAUTHENTICATED, type ServerMessage } from "@shared/contract/socket";
+import {
+  ClientMessage,
+  SOCKET_PATH,
+  SOCKET_UNAUTHENTICATED,
+  type ServerMessage,
+} from "@shared/contract/socket";
 import { notFound, Refusal, unauthenticated } from "../refusal";
 import type { Notice } from "./notice";
 
@@ -75,7 +80,12 @@ function parse(data: RawData): ClientMessage {
 }
 
 export function startHub(server: Server, gate: Gate): Hub {
-  const sockets = new WebSocketServer({ noServer: true, path: SOCKET_PATH, maxPayload: MAX_MESSAGE_BYTES, clientTracking: false });
+  const sockets = new WebSocketServer({
+    noServer: true,
+    path: SOCKET_PATH,
+    maxPayload: MAX_MESSAGE_BYTES,
+    clientTracking: false,
+  });
   const peers = new Set<Peer>();
   const byUser = new PeerIndex();
   const bySession = new PeerIndex();
@@ -89,7 +99,8 @@ export function startHub(server: Server, gate: Gate): Hub {
   async function admit(peer: Peer, token: string): Promise<void> {
     const identity = await gate.identify(token);
     if (!peers.has(peer)) return;
-    if (byUser.get(identity.accountId).size >= MAX_SOCKETS_PER_USER) return peer.socket.close(CLOSE.overLimit);
+    if (byUser.get(identity.accountId).size >= MAX_SOCKETS_PER_USER)
+      return peer.socket.close(CLOSE.overLimit);
     peer.identity = identity;
     byUser.add(identity.accountId, peer);
     bySession.add(identity.tokenHash, peer);
@@ -98,7 +109,11 @@ export function startHub(server: Server, gate: Gate): Hub {
 
   async function watch(peer: Peer, identity: Identity, request_id: string): Promise<void> {
     if (peer.watching.size >= MAX_SUBSCRIPTIONS) {
-      return refuse(peer, new Refusal("too_large", `Watch at most ${MAX_SUBSCRIPTIONS} requests.`), request_id);
+      return refuse(
+        peer,
+        new Refusal("too_large", `Watch at most ${MAX_SUBSCRIPTIONS} requests.`),
+        request_id,
+      );
     }
     if (!(await gate.maySee(identity, request_id))) return refuse(peer, notFound(), request_id);
     if (!peers.has(peer)) return;

@@ -1,11 +1,19 @@
 import { routes } from "@shared/contract";
-import { countOwnBids, listBidderComments, listOwnBids, listRequestBids, showBid } from "../services/bid-lists";
+import {
+  countOwnBids,
+  listBidderComments,
+  listOwnBids,
+  listRequestBids,
+  showBid,
+} from "../services/bid-lists";
 import { acceptBid, editBid, placeBid, withdrawBid } from "../services/bids";
 import { showOwnRequest } from "../services/reading";
 import type { RouteKit } from "./http/registry";
 
 export function bidRoutes({ on, context }: RouteKit): void {
-  on(routes.listRequestBids, ({ viewer, params, query }) => listRequestBids(context, viewer, params.id, query));
+  on(routes.listRequestBids, ({ viewer, params, query }) =>
+    listRequestBids(context, viewer, params.id, query),
+  );
   on(routes.listOwnBids, ({ viewer, query }) => listOwnBids(context, viewer, query));
   on(routes.countOwnBids, ({ viewer }) => countOwnBids(context, viewer));
   on(routes.listBidderComments, ({ viewer, params }) => listBidderComments(context, viewer, params.id));

@@ -40,6 +40,10 @@ export function jobRoutes({ on, context }: RouteKit): void {
 
   on(routes.pass, async ({ params, response }) => {
     const pass = await showPass(context, params.token);
-    response.status(pass ? 200 : 404).set("x-robots-tag", "noindex, nofollow").type("html").end(pass ?? renderMissingPass());
+    response
+      .status(pass ? 200 : 404)
+      .set("x-robots-tag", "noindex, nofollow")
+      .type("html")
+      .end(pass ?? renderMissingPass());
   });
 }

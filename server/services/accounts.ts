@@ -25,7 +25,12 @@ interface Session {
 }
 
 export async function signUp(context: Context, { email, password }: Credentials): Promise<Session> {
-  const account = { id: newId(), email, password_hash: await bcrypt.hash(password, BCRYPT_COST), created_at: iso(context.clock()) };
+  const account = {
+    id: newId(),
+    email,
+    password_hash: await bcrypt.hash(password, BCRYPT_COST),
+    created_at: iso(context.clock()),
+  };
   return transact(context, async (work) => {
     if (!(await insertAccount(work.tx, account))) {
       const message = "That e-mail already has an account. Sign in instead.";
@@ -43,7 +48,10 @@ export async function signIn(context: Context, { email, password }: Credentials)
   return transact(context, async (work) => {
     // The password may have changed, or the account gone, while it was being compared.
     if ((await lockAccount(work.tx, account.id))?.password_hash !== account.password_hash) throw wrong();
-    return { token: await startSession(work, account.id), profile: (await findProfile(work.tx, account.id)) ?? null };
+    return {
+      token: await startSession(work, account.id),
+      profile: (await findProfile(work.tx, account.id)) ?? null,
+    };
   });
 }
 
@@ -55,7 +63,12 @@ export async function confirmPassword(context: Context, caller: Caller, password
 }
 
 /** Ends every session but the one named. */
-export async function setPassword(context: Context, accountId: string, password: string, keepHash?: string): Promise<void> {
+export async function setPassword(
+  context: Context,
+  accountId: string,
+  password: string,
+  keepHash?: string,
+): Promise<void> {
   const hash = await bcrypt.hash(password, BCRYPT_COST);
   await transact(context, async (work) => {
     await setPasswordHash(work.tx, accountId, hash);

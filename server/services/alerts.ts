@@ -36,7 +36,10 @@ const WORDS: Record<AlertKind, [string, string?]> = {
 
 function alertOf({ request, ...row }: AlertRow): Alert {
   const [title, advice] = WORDS[row.kind];
-  const reasons: Partial<Record<AlertKind, string | null>> = { cancelled: request.cancel_reason, failed: request.failure_reason };
+  const reasons: Partial<Record<AlertKind, string | null>> = {
+    cancelled: request.cancel_reason,
+    failed: request.failure_reason,
+  };
   const subject = `${request.reference} · ${request.pickup_area} → ${request.dropoff_area}`;
   const more = advice ?? reasons[row.kind];
   return { ...row, title, body: more ? `${subject}. ${more}` : subject };
@@ -44,10 +47,19 @@ function alertOf({ request, ...row }: AlertRow): Alert {
 
 const NEWEST_FIRST = { position: z.object({ id: z.int() }), start: { id: Number.MAX_SAFE_INTEGER } };
 
-export async function listAlerts(context: Context, viewer: Viewer, query: PageQuery): Promise<Output<typeof routes.listAlerts>> {
+export async function listAlerts(
+  context: Context,
+  viewer: Viewer,
+  query: PageQuery,
+): Promise<Output<typeof routes.listAlerts>> {
   const { db } = context.database;
   await expireLapsed(context, viewer.id);
-  const page = await pageOf(query, NEWEST_FIRST, (after, limit) => listAlertRows(db, viewer.id, after.id, limit), alertOf);
+  const page = await pageOf(
+    query,
+    NEWEST_FIRST,
+    (after, limit) => listAlertRows(db, viewer.id, after.id, limit),
+    alertOf,
+  );
   return { ...page, unread: await countUnread(db, viewer.id) };
 }
 

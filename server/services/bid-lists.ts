@@ -15,7 +15,10 @@ import { requireParty, standingAt } from "./reading";
 import { offerOf, ownBidFor } from "./visibility";
 
 const COMMENTS_SHOWN = 5;
-const CHEAPEST_FIRST = { position: z.object({ amount: z.number(), id: z.guid() }), start: { amount: 0, id: FIRST_ID } };
+const CHEAPEST_FIRST = {
+  position: z.object({ amount: z.number(), id: z.guid() }),
+  start: { amount: 0, id: FIRST_ID },
+};
 
 /** For a caller already known to be allowed the bid. */
 export async function showBid({ database }: Context, id: string): Promise<Bid> {
@@ -24,14 +27,28 @@ export async function showBid({ database }: Context, id: string): Promise<Bid> {
   return bid;
 }
 
-export async function listRequestBids(context: Context, viewer: Viewer, requestId: string, query: PageQuery): Promise<Page<OfferedBid>> {
+export async function listRequestBids(
+  context: Context,
+  viewer: Viewer,
+  requestId: string,
+  query: PageQuery,
+): Promise<Page<OfferedBid>> {
   const standing = await standingAt(context, viewer, requestId);
   if (standing === "stranger" || standing === "latecomer") throw notFound();
   const onlyOperator = standing === "vendor" ? null : viewer.id;
-  return pageOf(query, CHEAPEST_FIRST, (after, limit) => listOffers(context.database.db, { requestId, onlyOperator, ...after, limit }), offerOf);
+  return pageOf(
+    query,
+    CHEAPEST_FIRST,
+    (after, limit) => listOffers(context.database.db, { requestId, onlyOperator, ...after, limit }),
+    offerOf,
+  );
 }
 
-export async function listOwnBids(context: Context, viewer: Viewer, query: Parsed<typeof routes.listOwnBids, "query">): Promise<Page<OwnBid>> {
+export async function listOwnBids(
+  context: Context,
+  viewer: Viewer,
+  query: Parsed<typeof routes.listOwnBids, "query">,
+): Promise<Page<OwnBid>> {
   await expireLapsed(context, viewer.id);
   const filter = { viewer: viewer.id, statuses: query.status ?? BID_STATUSES };
   return pageOf(
@@ -42,15 +59,25 @@ export async function listOwnBids(context: Context, viewer: Viewer, query: Parse
   );
 }
 
-export async function countOwnBids(context: Context, viewer: Viewer): Promise<Output<typeof routes.countOwnBids>> {
+export async function countOwnBids(
+  context: Context,
+  viewer: Viewer,
+): Promise<Output<typeof routes.countOwnBids>> {
   await expireLapsed(context, viewer.id);
   const rows = await countBidsByStatus(context.database.db, viewer.id);
   const totalOf = (status: BidStatus): number => rows.find((row) => row.status === status)?.total ?? 0;
   return { pending: totalOf("pending"), accepted: totalOf("accepted"), rejected: totalOf("rejected") };
 }
 
-export async function listBidderComments(context: Context, viewer: Viewer, bidId: string): Promise<Output<typeof routes.listBidderComments>> {
+export async function listBidderComments(
+  context: Context,
+  viewer: Viewer,
+  bidId: string,
+): Promise<Output<typeof routes.listBidderComments>> {
   const bid = await showBid(context, bidId);
   await requireParty(context, viewer, bid.request_id);
-  return { items: await latestComments(context.database.db, bid.operator_id, COMMENTS_SHOWN), next_cursor: null };
+  return {
+    items: await latestComments(context.database.db, bid.operator_id, COMMENTS_SHOWN),
+    next_cursor: null,
+  };
 }

@@ -21,7 +21,12 @@ function announceBid(work: Work, request: RequestState, bid: Bid): void {
   announce(work, "bid", request.id, [request.vendor_id, bid.operator_id]);
 }
 
-export async function placeBid(work: Work, viewer: Viewer, requestId: string, terms: BidFields & { request_version: number }): Promise<[string]> {
+export async function placeBid(
+  work: Work,
+  viewer: Viewer,
+  requestId: string,
+  terms: BidFields & { request_version: number },
+): Promise<[string]> {
   const request = await lockRequest(work.tx, requestId);
   if (!request) throw notFound();
   const now = work.clock();
@@ -33,17 +38,32 @@ export async function placeBid(work: Work, viewer: Viewer, requestId: string, te
   await requireRoom(work, viewer);
 
   const at = iso(now);
-  const bid: Bid = { ...terms, id: newId(), request_id: request.id, operator_id: viewer.id, status: "pending", version: 1, created_at: at, updated_at: at };
+  const bid: Bid = {
+    ...terms,
+    id: newId(),
+    request_id: request.id,
+    operator_id: viewer.id,
+    status: "pending",
+    version: 1,
+    created_at: at,
+    updated_at: at,
+  };
   if (!(await insertBid(work.tx, bid))) {
     const existing = await findPendingBid(work.tx, request.id, viewer.id);
-    throw new Refusal("bid_exists", "You already have a bid on this request. Edit it instead.", { bid_id: existing?.id });
+    throw new Refusal("bid_exists", "You already have a bid on this request. Edit it instead.", {
+      bid_id: existing?.id,
+    });
   }
   announceBid(work, request, bid);
   alert(work, "bid_received", request.id, [request.vendor_id]);
   return [bid.id];
 }
 
-async function lockPendingBid(work: Work, viewer: Viewer, id: string): Promise<{ request: RequestState; bid: Bid }> {
+async function lockPendingBid(
+  work: Work,
+  viewer: Viewer,
+  id: string,
+): Promise<{ request: RequestState; bid: Bid }> {
   const request = await lockRequestOfBid(work.tx, id, viewer.id);
   const bid = request && (await findBid(work.tx, id));
   if (!request || !bid) throw notFound("bid");
@@ -52,7 +72,12 @@ async function lockPendingBid(work: Work, viewer: Viewer, id: string): Promise<{
   return { request, bid };
 }
 
-export async function editBid(work: Work, viewer: Viewer, id: string, changes: Partial<BidFields>): Promise<[]> {
+export async function editBid(
+  work: Work,
+  viewer: Viewer,
+  id: string,
+  changes: Partial<BidFields>,
+): Promise<[]> {
   const { request, bid } = await lockPendingBid(work, viewer, id);
   const now = work.clock();
   requireValid(bidProblems({ ...bid, ...changes }, { now, currency: request.currency }));
@@ -84,7 +109,12 @@ const AWARD_REFUSALS: Record<AwardRefusal, string> = {
 
 /** Gives the request's id. */
 export async function acceptBid(work: Work, viewer: Viewer, id: string, version: number): Promise<[string]> {
-  const { refusal, request_id, winner, losers } = await awardBid(work.tx, { id, version, vendorId: viewer.id, at: iso(work.clock()) });
+  const { refusal, request_id, winner, losers } = await awardBid(work.tx, {
+    id,
+    version,
+    vendorId: viewer.id,
+    at: iso(work.clock()),
+  });
   // Looks again only to say in what way it is not open.
   if (refusal === "request_not_open") requireOpen(await lockAsParty(work, viewer, request_id), work.clock());
   if (refusal) throw new Refusal(refusal, AWARD_REFUSALS[refusal]);

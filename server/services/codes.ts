@@ -24,18 +24,33 @@ export interface CodeEntry {
 const LOCKED = `Too many wrong codes. Entry is locked for ${LIMITS.codeLock / MINUTE} minutes.`;
 
 /** Logs something that both parties must hear of, because the parcel may not be where the status says. */
-async function report(work: Work, request: RequestState, kind: "pickup_after_cancel" | "replaced_code_used", entry: CodeEntry): Promise<void> {
+async function report(
+  work: Work,
+  request: RequestState,
+  kind: "pickup_after_cancel" | "replaced_code_used",
+  entry: CodeEntry,
+): Promise<void> {
   await log(work, request, kind, { ...entry, note: entry.handover });
   alert(work, kind, request.id, [request.vendor_id, request.operator_id]);
 }
 
 /** The refusal is returned, not thrown, so that the count commits. */
-async function spendTry(work: Work, request: RequestState, held: CodeRow, entry: CodeEntry, why: string): Promise<Refusal> {
+async function spendTry(
+  work: Work,
+  request: RequestState,
+  held: CodeRow,
+  entry: CodeEntry,
+  why: string,
+): Promise<Refusal> {
   const wrong_entries = held.wrong_entries + 1;
   const attempts_left = LIMITS.codeTries - wrong_entries;
   if (attempts_left > 0) {
     await saveCodeState(work.tx, { ...held, wrong_entries });
-    return new Refusal("wrong_code", `${why} ${attempts_left} ${attempts_left === 1 ? "try" : "tries"} left.`, { attempts_left });
+    return new Refusal(
+      "wrong_code",
+      `${why} ${attempts_left} ${attempts_left === 1 ? "try" : "tries"} left.`,
+      { attempts_left },
+    );
   }
   const locked_until = iso(Date.parse(entry.at) + LIMITS.codeLock);
   await saveCodeState(work.tx, { ...held, wrong_entries: 0, locked_until });
@@ -52,7 +67,11 @@ async function unlockedCode(work: Work, request: RequestState, entry: CodeEntry)
 }
 
 /** Uses the code up, or gives the refusal to commit. The request must be locked. */
-export async function redeemCode(work: Work, request: RequestState, entry: CodeEntry): Promise<Refusal | null> {
+export async function redeemCode(
+  work: Work,
+  request: RequestState,
+  entry: CodeEntry,
+): Promise<Refusal | null> {
   const held = await unlockedCode(work, request, entry);
   if (entry.code === held.code) {
     await saveCodeState(work.tx, { ...held, used_at: entry.occurred_at });
@@ -62,11 +81,21 @@ export async function redeemCode(work: Work, request: RequestState, entry: CodeE
     return spendTry(work, request, held, entry, "That code was wrong.");
   }
   await report(work, request, "replaced_code_used", entry);
-  return spendTry(work, request, held, entry, "The Vendor replaced that code before it reached us. Ask them for the new one.");
+  return spendTry(
+    work,
+    request,
+    held,
+    entry,
+    "The Vendor replaced that code before it reached us. Ask them for the new one.",
+  );
 }
 
 /** A pickup that lost the race with a cancellation. With the right code, the parcel has probably changed hands. */
-export async function refuseLatePickup(work: Work, request: RequestState, entry: CodeEntry): Promise<Refusal> {
+export async function refuseLatePickup(
+  work: Work,
+  request: RequestState,
+  entry: CodeEntry,
+): Promise<Refusal> {
   const cancelled = "The Vendor cancelled this job before the pickup reached us.";
   const held = await findCode(work.tx, request.id, entry.handover);
   if (runningLock(held, Date.parse(entry.at))) return new Refusal("illegal_move", cancelled);
@@ -74,13 +103,15 @@ export async function refuseLatePickup(work: Work, request: RequestState, entry:
     await spendTry(work, request, held, entry, cancelled);
     return new Refusal("illegal_move", cancelled);
   }
-  if ((await countEvents(work.tx, request.id, "pickup_after_cancel")) === 0) await report(work, request, "pickup_after_cancel", entry);
+  if ((await countEvents(work.tx, request.id, "pickup_after_cancel")) === 0)
+    await report(work, request, "pickup_after_cancel", entry);
   return new Refusal("illegal_move", `${cancelled} If you have the parcel, call them to arrange its return.`);
 }
 
 export async function replaceCode(work: Work, viewer: Viewer, id: string, handover: Handover): Promise<[]> {
   const request = await lockAsParty(work, viewer, id);
-  if (!isActive(request.status)) throw new Refusal("illegal_move", "Codes can be replaced only while the job is active.");
+  if (!isActive(request.status))
+    throw new Refusal("illegal_move", "Codes can be replaced only while the job is active.");
   const held = await findCode(work.tx, id, handover);
   if (held.used_at) throw new Refusal("illegal_move", `The ${handover} code has already been used.`);
   const at = iso(work.clock());

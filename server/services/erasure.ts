@@ -3,7 +3,12 @@ import { iso } from "@shared/rules/time";
 import { Refusal, unauthenticated } from "../refusal";
 import { deleteAccountRows, lockAccount } from "../storage/accounts";
 import { findPendingBid } from "../storage/bids";
-import { erasePings, eraseRecipientPhones, findTouchedRequests, lockTouchedRequests } from "../storage/erasure";
+import {
+  erasePings,
+  eraseRecipientPhones,
+  findTouchedRequests,
+  lockTouchedRequests,
+} from "../storage/erasure";
 import { findProfile, lockLiveProfile, updateProfile } from "../storage/profiles";
 import { lockRequest } from "../storage/requests";
 import { markWithdrawn } from "./bids";
@@ -15,13 +20,22 @@ import { advance } from "./transitions";
 import { transact, type Work } from "./work";
 
 const NAMES = { display_name: "Deleted account", business_name: "Deleted account" };
-const ANONYMOUS = { ...NAMES, search_text: searchTextOf(NAMES), phone: "", base_city: "", base_lat: 0, base_lng: 0, push_id: null };
+const ANONYMOUS = {
+  ...NAMES,
+  search_text: searchTextOf(NAMES),
+  phone: "",
+  base_city: "",
+  base_lat: 0,
+  base_lng: 0,
+  push_id: null,
+};
 
 /** Cancels the Vendor's open request, or withdraws the Operator's bid on it. */
 async function leave(work: Work, viewer: Viewer, requestId: string): Promise<void> {
   const request = await lockRequest(work.tx, requestId);
   if (!request || (await expireIfLapsed(work, request))) return;
-  if (viewer.role === "vendor") return advance(work, request, "cancelled", { actor_id: viewer.id, at: iso(work.clock()) });
+  if (viewer.role === "vendor")
+    return advance(work, request, "cancelled", { actor_id: viewer.id, at: iso(work.clock()) });
   const bid = await findPendingBid(work.tx, requestId, viewer.id);
   if (bid) await markWithdrawn(work, request, bid);
 }
@@ -34,7 +48,10 @@ async function anonymise(work: Work, viewer: Viewer): Promise<boolean> {
   const touched = await findTouchedRequests(work.tx, id, role);
   if (touched.some((request) => !locked.has(request.id))) return false;
   if (profile?.active_jobs || touched.some(({ status }) => isActive(status))) {
-    throw new Refusal("has_active_jobs", "You have a job under way. Finish or cancel it, then delete your account.");
+    throw new Refusal(
+      "has_active_jobs",
+      "You have a job under way. Finish or cancel it, then delete your account.",
+    );
   }
 
   for (const request of touched) if (request.status === "open") await leave(work, viewer, request.id);

@@ -23,13 +23,23 @@ const WHY_NOT: Partial<Record<Status, string>> = {
 };
 
 /** The device's word for when it happened, corrected by its clock's error, and kept between the last move and now. */
-function occurredAt(request: RequestState, claimed: string | null | undefined, clockError: number, now: number): string {
+function occurredAt(
+  request: RequestState,
+  claimed: string | null | undefined,
+  clockError: number,
+  now: number,
+): string {
   const previous = request.departed_at ?? request.picked_up_at ?? request.arrived_at ?? request.awarded_at;
   const corrected = claimed ? Date.parse(claimed) + clockError : now;
   return iso(Math.max(Math.min(corrected, now), previous ? Date.parse(previous) : 0));
 }
 
-async function moveProblems(work: Work, viewer: Viewer, request: RequestState, move: Move): Promise<Problems> {
+async function moveProblems(
+  work: Work,
+  viewer: Viewer,
+  request: RequestState,
+  move: Move,
+): Promise<Problems> {
   const { code, needsPhoto } = LIFECYCLE[move.step];
   const photo = needsPhoto && (await proofProblem(work, viewer, move.proof_photo_path));
   return {
@@ -40,15 +50,27 @@ async function moveProblems(work: Work, viewer: Viewer, request: RequestState, m
 }
 
 /** `clockError` is how far the device's clock is behind ours. */
-export async function makeMove(work: Work, viewer: Viewer, id: string, move: Move, clockError: number): Promise<[] | Refusal> {
+export async function makeMove(
+  work: Work,
+  viewer: Viewer,
+  id: string,
+  move: Move,
+  clockError: number,
+): Promise<[] | Refusal> {
   const request = await lockAsParty(work, viewer, id);
   const now = work.clock();
   const { step, code } = move;
   const { code: handover, needsPhoto } = LIFECYCLE[step];
-  const entry = { actor_id: viewer.id, at: iso(now), occurred_at: occurredAt(request, move.occurred_at, clockError, now) };
+  const entry = {
+    actor_id: viewer.id,
+    at: iso(now),
+    occurred_at: occurredAt(request, move.occurred_at, clockError, now),
+  };
 
-  if (request.status === "cancelled" && handover === "pickup" && code) return refuseLatePickup(work, request, { ...entry, handover, code });
-  if (!allows(step, viewer.role, request)) throw new Refusal("illegal_move", WHY_NOT[request.status] ?? "That step is not possible now.");
+  if (request.status === "cancelled" && handover === "pickup" && code)
+    return refuseLatePickup(work, request, { ...entry, handover, code });
+  if (!allows(step, viewer.role, request))
+    throw new Refusal("illegal_move", WHY_NOT[request.status] ?? "That step is not possible now.");
   requireValid(await moveProblems(work, viewer, request, move));
 
   const refusal = handover && code ? await redeemCode(work, request, { ...entry, handover, code }) : null;

@@ -27,7 +27,10 @@ export async function pageOf<Position, Row extends Position, Item>(
   fetchRows: (after: Position, limit: number) => Promise<Row[]>,
   show: (row: Row) => Item,
 ): Promise<Page<Item>> {
-  const rows = await fetchRows(query.cursor ? readCursor(query.cursor, order.position) : order.start, query.limit + 1);
+  const rows = await fetchRows(
+    query.cursor ? readCursor(query.cursor, order.position) : order.start,
+    query.limit + 1,
+  );
   const last = rows.length > query.limit ? rows[query.limit - 1] : undefined;
   return {
     items: rows.slice(0, query.limit).map(show),

@@ -18,15 +18,25 @@ export async function storePhoto({ tx, clock }: Work, viewer: Viewer, content: B
   return [path];
 }
 
-export async function proofProblem(work: Work, viewer: Viewer, path?: string | null): Promise<string | undefined> {
+export async function proofProblem(
+  work: Work,
+  viewer: Viewer,
+  path?: string | null,
+): Promise<string | undefined> {
   if (!path) return "Take a photo of the delivered parcel.";
   // The profile's lock keeps two of this Operator's jobs from claiming one photo at once.
   await requireLive(work, viewer);
   if (!(await holdOwnPhotos(work.tx, viewer.id, [path])).has(path)) return PHOTO_NOT_FOUND;
-  return (await findRequestsShowing(work.tx, path)).length > 0 ? "That photo is the proof of another delivery. Take a new one." : undefined;
+  return (await findRequestsShowing(work.tx, path)).length > 0
+    ? "That photo is the proof of another delivery. Take a new one."
+    : undefined;
 }
 
-export async function showPhoto({ database: { db }, clock }: Context, viewer: Viewer, path: string): Promise<Buffer> {
+export async function showPhoto(
+  { database: { db }, clock }: Context,
+  viewer: Viewer,
+  path: string,
+): Promise<Buffer> {
   const photo = await findPhoto(db, path);
   if (photo?.owner_id === viewer.id) return photo.content;
   const showing = photo ? await findRequestsShowing(db, path) : [];

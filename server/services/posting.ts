@@ -5,7 +5,12 @@ import type { Parsed } from "@shared/contract/route";
 import { pinOf } from "@shared/rules/distance";
 import { allows, needsReason, statusAt } from "@shared/rules/lifecycle";
 import type { Problems } from "@shared/rules/problems";
-import { NEEDS_STREET_OR_PIN, requestProblems, type RequestContext, type RequestFields } from "@shared/rules/request";
+import {
+  NEEDS_STREET_OR_PIN,
+  requestProblems,
+  type RequestContext,
+  type RequestFields,
+} from "@shared/rules/request";
 import { foldText } from "@shared/rules/text";
 import { iso } from "@shared/rules/time";
 import type { Geocoder } from "../integrations/geocoder";
@@ -13,7 +18,13 @@ import { invalid, notFound, Refusal, requireValid } from "../refusal";
 import { hasPendingBids } from "../storage/bids";
 import { holdOwnPhotos } from "../storage/photos";
 import { reviewPhoto } from "../storage/purge";
-import { findRequestRow, insertRequests, updateRequest, type NewRequest, type Terms } from "../storage/requests";
+import {
+  findRequestRow,
+  insertRequests,
+  updateRequest,
+  type NewRequest,
+  type Terms,
+} from "../storage/requests";
 import type { Viewer } from "./context";
 import { PHOTO_NOT_FOUND } from "./photos";
 import { requireLive } from "./profiles";
@@ -34,19 +45,36 @@ function newReference(): string {
 function searchTextOf(reference: string, terms: Terms): string {
   const { description, pickup_address, pickup_area, dropoff_address, dropoff_area, recipient_name } = terms;
   const spellings = [reference, reference.replace("-", "")];
-  return foldText([...spellings, description, pickup_address, pickup_area, dropoff_address, dropoff_area, recipient_name].join("\n"));
+  return foldText(
+    [
+      ...spellings,
+      description,
+      pickup_address,
+      pickup_area,
+      dropoff_address,
+      dropoff_area,
+      recipient_name,
+    ].join("\n"),
+  );
 }
 
 /** The rule that needs the gazetteer: a pin on a town's centre will not do if the text says no more either. */
 export function placeProblems(geocoder: Geocoder, request: RequestFields): Problems {
   const vague = ENDS.filter(
-    (end) => request[`${end}_precision`] === "city" && geocoder.resolve(request[`${end}_address`], pinOf(request, end))?.town_only,
+    (end) =>
+      request[`${end}_precision`] === "city" &&
+      geocoder.resolve(request[`${end}_address`], pinOf(request, end))?.town_only,
   );
   return Object.fromEntries(vague.map((end) => [`${end}_address`, NEEDS_STREET_OR_PIN]));
 }
 
 /** Each request's faults, in order. */
-async function faultsOf(work: Work, viewer: Viewer, requests: RequestFields[], context: RequestContext): Promise<Problems[]> {
+async function faultsOf(
+  work: Work,
+  viewer: Viewer,
+  requests: RequestFields[],
+  context: RequestContext,
+): Promise<Problems[]> {
   const paths = requests.flatMap(({ photo_path }) => photo_path ?? []);
   const own = paths.length > 0 ? await holdOwnPhotos(work.tx, viewer.id, paths) : undefined;
   return requests.map((request) => ({
@@ -71,17 +99,33 @@ function termsOf(geocoder: Geocoder, request: RequestFields): Terms {
 }
 
 /** Posts all or none. `fieldName` says how a fault in the request at `index` is named. */
-async function post(work: Work, viewer: Viewer, requests: RequestFields[], fieldName: (field: string, index: number) => string): Promise<string[]> {
+async function post(
+  work: Work,
+  viewer: Viewer,
+  requests: RequestFields[],
+  fieldName: (field: string, index: number) => string,
+): Promise<string[]> {
   await requireLive(work, viewer);
   const now = work.clock();
   const faults = await faultsOf(work, viewer, requests, { now, currency: viewer.currency });
   requireValid(
-    Object.fromEntries(faults.flatMap((problems, index) => Object.entries(problems).map(([field, message]) => [fieldName(field, index), message]))),
+    Object.fromEntries(
+      faults.flatMap((problems, index) =>
+        Object.entries(problems).map(([field, message]) => [fieldName(field, index), message]),
+      ),
+    ),
   );
 
-  const common = { vendor_id: viewer.id, currency: viewer.currency, created_at: iso(now), updated_at: iso(now) };
-  const all = requests.map((request) => Object.assign(termsOf(work.geocoder, request), common, { id: newId() }));
-  for (let waiting = all; waiting.length > 0; ) {
+  const common = {
+    vendor_id: viewer.id,
+    currency: viewer.currency,
+    created_at: iso(now),
+    updated_at: iso(now),
+  };
+  const all = requests.map((request) =>
+    Object.assign(termsOf(work.geocoder, request), common, { id: newId() }),
+  );
+  for (let waiting = all; waiting.length > 0;) {
     const rows = waiting.map((request): NewRequest => {
       const reference = newReference();
       return Object.assign(request, { reference, search_text: searchTextOf(reference, request) });
@@ -91,7 +135,8 @@ async function post(work: Work, viewer: Viewer, requests: RequestFields[], field
   }
   const ids = all.map(({ id }) => id);
   // One message makes the Vendor's other devices refetch their lists, however many were posted.
-  for (const request_id of ids.slice(0, 1)) work.notices.push({ to: viewer.id, message: { type: "status", request_id } });
+  for (const request_id of ids.slice(0, 1))
+    work.notices.push({ to: viewer.id, message: { type: "status", request_id } });
   return ids;
 }
 
@@ -103,20 +148,27 @@ export function postBatch(work: Work, viewer: Viewer, requests: RequestFields[])
   return post(work, viewer, requests, (field, index) => `requests.${index}.${field}`);
 }
 
-export async function editRequest(work: Work, viewer: Viewer, id: string, { version, ...changes }: Parsed<typeof routes.editRequest, "body">): Promise<[]> {
+export async function editRequest(
+  work: Work,
+  viewer: Viewer,
+  id: string,
+  { version, ...changes }: Parsed<typeof routes.editRequest, "body">,
+): Promise<[]> {
   const state = await lockAsParty(work, viewer, id);
   const now = work.clock();
   requireOpen(state, now);
   if (await hasPendingBids(work.tx, id)) {
     throw new Refusal("request_has_bids", "A bid has come in, so this request can no longer be edited.");
   }
-  if (version !== state.version) throw new Refusal("request_changed", "This request was edited elsewhere. Look at it again.");
+  if (version !== state.version)
+    throw new Refusal("request_changed", "This request was edited elsewhere. Look at it again.");
 
   const before = await findRequestRow(work.tx, id);
   if (!before?.recipient_phone) throw notFound();
   const wanted: RequestFields = { ...before, recipient_phone: before.recipient_phone, ...changes };
   // A close that was simply the pickup time goes on following it.
-  if (changes.bidding_closes_at === undefined && before.bidding_closes_at === before.pickup_from) wanted.bidding_closes_at = null;
+  if (changes.bidding_closes_at === undefined && before.bidding_closes_at === before.pickup_from)
+    wanted.bidding_closes_at = null;
   const [faults = {}] = await faultsOf(work, viewer, [wanted], { now, currency: before.currency, before });
   requireValid(faults);
 
@@ -130,22 +182,31 @@ export async function editRequest(work: Work, viewer: Viewer, id: string, { vers
     reminded: before.reminded && !changed.includes("bidding_closes_at"),
     updated_at: iso(now),
   });
-  if (before.photo_path && changed.includes("photo_path")) await reviewPhoto(work.tx, before.photo_path, iso(now));
+  if (before.photo_path && changed.includes("photo_path"))
+    await reviewPhoto(work.tx, before.photo_path, iso(now));
   const note = changed.filter((field) => !field.endsWith("_area")).join(", ");
   await log(work, state, "edited", { actor_id: viewer.id, at: iso(now), note });
   return [];
 }
 
-export async function cancelRequest(work: Work, viewer: Viewer, id: string, reason: string | null): Promise<[]> {
+export async function cancelRequest(
+  work: Work,
+  viewer: Viewer,
+  id: string,
+  reason: string | null,
+): Promise<[]> {
   const request = await lockAsParty(work, viewer, id);
   const now = work.clock();
   const status = statusAt(request, now);
   if (status === "expired") throw notOpen(status);
   if (!allows("cancelled", viewer.role, request)) {
-    const why = request.ended_at ? "This request has already ended." : "The parcel has been picked up, so it can no longer be cancelled.";
+    const why = request.ended_at
+      ? "This request has already ended."
+      : "The parcel has been picked up, so it can no longer be cancelled.";
     throw new Refusal("illegal_move", why);
   }
-  if (needsReason("cancelled", status) && !reason) throw invalid({ reason: "Tell the courier why you are cancelling." });
+  if (needsReason("cancelled", status) && !reason)
+    throw invalid({ reason: "Tell the courier why you are cancelling." });
   await advance(work, request, "cancelled", { actor_id: viewer.id, at: iso(now), note: reason });
   return [];
 }

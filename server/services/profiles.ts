@@ -7,7 +7,13 @@ import { foldText } from "@shared/rules/text";
 import { iso } from "@shared/rules/time";
 import { invalid, notFound, Refusal, requireValid, unauthenticated } from "../refusal";
 import { lockAccount } from "../storage/accounts";
-import { findProfile, insertProfile, lockLiveProfile, updateProfile, type NewProfile } from "../storage/profiles";
+import {
+  findProfile,
+  insertProfile,
+  lockLiveProfile,
+  updateProfile,
+  type NewProfile,
+} from "../storage/profiles";
 import type { Context, Viewer } from "./context";
 import type { Work } from "./work";
 
@@ -19,11 +25,18 @@ type Base = Pick<NewProfile, "base_lat" | "base_lng" | "country" | "time_zone" |
 function baseOf({ geocoder }: Work, city: string, near?: Point): Base {
   const town = geocoder.resolve(city, near)?.town;
   if (!town) throw invalid({ base_city: "That city was not found. Check its spelling, or add its country." });
-  return { base_lat: town.lat, base_lng: town.lng, country: town.country, time_zone: town.time_zone, currency: town.currency };
+  return {
+    base_lat: town.lat,
+    base_lng: town.lng,
+    country: town.country,
+    time_zone: town.time_zone,
+    currency: town.currency,
+  };
 }
 
 function requireKnownCurrency(currency?: string): void {
-  if (currency && !CURRENCIES.has(currency)) throw invalid({ currency: `${currency} is not a currency code. Use one like GBP.` });
+  if (currency && !CURRENCIES.has(currency))
+    throw invalid({ currency: `${currency} is not a currency code. Use one like GBP.` });
 }
 
 export function searchTextOf(names: Pick<Profile, "display_name" | "business_name">): string {
@@ -37,9 +50,14 @@ export async function requireLive({ tx }: Work, viewer: Viewer): Promise<{ activ
   return profile;
 }
 
-export async function createProfile(work: Work, id: string, fields: Parsed<typeof routes.createProfile, "body">): Promise<[]> {
+export async function createProfile(
+  work: Work,
+  id: string,
+  fields: Parsed<typeof routes.createProfile, "body">,
+): Promise<[]> {
   if (!(await lockAccount(work.tx, id))) throw unauthenticated();
-  if (await findProfile(work.tx, id)) throw new Refusal("profile_exists", "This account already has its profile and role.");
+  if (await findProfile(work.tx, id))
+    throw new Refusal("profile_exists", "This account already has its profile and role.");
   requireValid(profileProblems(fields));
   requireKnownCurrency(fields.currency);
   await insertProfile(work.tx, {
@@ -54,12 +72,17 @@ export async function createProfile(work: Work, id: string, fields: Parsed<typeo
 }
 
 /** A new base city moves the base, but leaves the currency and time zone that the figures are kept in. */
-export async function editProfile(work: Work, viewer: Viewer, changes: Parsed<typeof routes.editProfile, "body">): Promise<[]> {
+export async function editProfile(
+  work: Work,
+  viewer: Viewer,
+  changes: Parsed<typeof routes.editProfile, "body">,
+): Promise<[]> {
   await requireLive(work, viewer);
   const before = await findProfile(work.tx, viewer.id);
   if (!before) throw unauthenticated();
   const after = { ...before, ...changes };
-  if (after.role !== before.role) throw invalid({ role: "A role cannot be changed. Use a second account for the other role." });
+  if (after.role !== before.role)
+    throw invalid({ role: "A role cannot be changed. Use a second account for the other role." });
   requireValid(profileProblems(after));
   requireKnownCurrency(changes.currency);
   const moved = after.base_city !== before.base_city;

@@ -8,16 +8,36 @@ import { foldText } from "@shared/rules/text";
 import { iso } from "@shared/rules/time";
 import { invalid, notFound } from "../refusal";
 import { findNearby } from "../storage/marketplace";
-import { countUnfinished, findAccess, findDetail, findFullRows, listRequestRows, type AccessRow, type DetailRow } from "../storage/request-views";
+import {
+  countUnfinished,
+  findAccess,
+  findDetail,
+  findFullRows,
+  listRequestRows,
+  type AccessRow,
+  type DetailRow,
+} from "../storage/request-views";
 import { STAGE } from "../storage/schema";
 import type { Context, Viewer } from "./context";
 import { expire, expireLapsed, hasLapsed } from "./expiry";
 import { BEFORE_NEWEST, FIRST_ID, newestFirst, pageOf } from "./paging";
 import { resumeSession } from "./sessions";
-import { detailFor, isParty, listingOf, requestFor, standingOf, viewFor, type Setting, type Standing } from "./visibility";
+import {
+  detailFor,
+  isParty,
+  listingOf,
+  requestFor,
+  standingOf,
+  viewFor,
+  type Setting,
+  type Standing,
+} from "./visibility";
 
 /** Reads a request, first storing its expiry if that is due, so that its bids and log agree with it. */
-async function current<Row extends AccessRow>(context: Context, read: () => Promise<Row | undefined>): Promise<Row | undefined> {
+async function current<Row extends AccessRow>(
+  context: Context,
+  read: () => Promise<Row | undefined>,
+): Promise<Row | undefined> {
   const row = await read();
   if (!row || !hasLapsed(row, context.clock())) return row;
   await expire(context, [row.id]);
@@ -62,7 +82,11 @@ export async function showOwnRequest(context: Context, viewer: Viewer, id: strin
   return detailFor(viewer, row, settingOf(context));
 }
 
-export async function showPosted(context: Context, viewer: Viewer, ids: string[]): Promise<DeliveryRequest[]> {
+export async function showPosted(
+  context: Context,
+  viewer: Viewer,
+  ids: string[],
+): Promise<DeliveryRequest[]> {
   await expireLapsed(context, viewer.id);
   return (await findFullRows(context.database.db, ids)).map((row) => requestFor(viewer, row));
 }
@@ -72,7 +96,11 @@ const BY_STAGE = {
   start: { ...BEFORE_NEWEST, stage: STAGE.open },
 };
 
-export async function listRequests(context: Context, viewer: Viewer, query: Parsed<typeof routes.listRequests, "query">): Promise<Output<typeof routes.listRequests>> {
+export async function listRequests(
+  context: Context,
+  viewer: Viewer,
+  query: Parsed<typeof routes.listRequests, "query">,
+): Promise<Output<typeof routes.listRequests>> {
   const { db } = context.database;
   if (viewer.role === "vendor") await expireLapsed(context, viewer.id);
   const statuses = query.status ?? STATUSES;
@@ -94,9 +122,16 @@ export async function listRequests(context: Context, viewer: Viewer, query: Pars
   return { ...page, counts };
 }
 
-const NEAREST_FIRST = { position: z.object({ chord: z.number(), id: z.guid() }), start: { chord: -1, id: FIRST_ID } };
+const NEAREST_FIRST = {
+  position: z.object({ chord: z.number(), id: z.guid() }),
+  start: { chord: -1, id: FIRST_ID },
+};
 
-export function listMarketplace(context: Context, viewer: Viewer, query: Parsed<typeof routes.marketplace, "query">): Promise<Page<Listing>> {
+export function listMarketplace(
+  context: Context,
+  viewer: Viewer,
+  query: Parsed<typeof routes.marketplace, "query">,
+): Promise<Page<Listing>> {
   if ((query.lat === undefined) !== (query.lng === undefined)) {
     throw invalid({ [query.lat === undefined ? "lat" : "lng"]: "Give both lat and lng, or neither." });
   }
@@ -108,5 +143,10 @@ export function listMarketplace(context: Context, viewer: Viewer, query: Parsed<
     radiusMetres: query.radius_km * 1000,
     size: query.size,
   };
-  return pageOf(query, NEAREST_FIRST, (after, limit) => findNearby(context.database.db, { ...search, after, limit }), listingOf);
+  return pageOf(
+    query,
+    NEAREST_FIRST,
+    (after, limit) => findNearby(context.database.db, { ...search, after, limit }),
+    (row) => listingOf(row),
+  );
 }

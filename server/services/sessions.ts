@@ -1,7 +1,13 @@
 import { hash, randomBytes } from "node:crypto";
 import { DAY, iso } from "@shared/rules/time";
 import { unauthenticated } from "../refusal";
-import { deleteSession, deleteSessionsOf, extendSession, findSession, insertSession } from "../storage/accounts";
+import {
+  deleteSession,
+  deleteSessionsOf,
+  extendSession,
+  findSession,
+  insertSession,
+} from "../storage/accounts";
 import type { Context, Viewer } from "./context";
 import { transact, type Work } from "./work";
 
@@ -15,17 +21,28 @@ export interface Caller {
   viewer: Viewer | null;
 }
 
-export async function startSession({ tx, clock }: Pick<Work, "tx" | "clock">, account_id: string): Promise<string> {
+export async function startSession(
+  { tx, clock }: Pick<Work, "tx" | "clock">,
+  account_id: string,
+): Promise<string> {
   const token = randomBytes(32).toString("base64url");
-  await insertSession(tx, { token_hash: hash("sha256", token), account_id, expires_at: iso(clock() + IDLE_LIMIT) });
+  await insertSession(tx, {
+    token_hash: hash("sha256", token),
+    account_id,
+    expires_at: iso(clock() + IDLE_LIMIT),
+  });
   return token;
 }
 
-export async function resumeSession({ database: { db }, clock }: Context, tokenHash: string): Promise<Caller> {
+export async function resumeSession(
+  { database: { db }, clock }: Context,
+  tokenHash: string,
+): Promise<Caller> {
   const now = clock();
   const session = await findSession(db, tokenHash, iso(now));
   if (!session) throw unauthenticated();
-  if (Date.parse(session.expires_at) < now + IDLE_LIMIT - DAY) await extendSession(db, tokenHash, iso(now + IDLE_LIMIT));
+  if (Date.parse(session.expires_at) < now + IDLE_LIMIT - DAY)
+    await extendSession(db, tokenHash, iso(now + IDLE_LIMIT));
   return { accountId: session.account_id, tokenHash, viewer: session.viewer };
 }
 
@@ -42,5 +59,6 @@ export function signOut(context: Context, { tokenHash }: Caller): Promise<void> 
 
 /** Ends their sockets too. */
 export async function endSessions(work: Work, accountId: string, keepHash?: string): Promise<void> {
-  for (const endSession of await deleteSessionsOf(work.tx, accountId, keepHash)) work.notices.push({ endSession });
+  for (const endSession of await deleteSessionsOf(work.tx, accountId, keepHash))
+    work.notices.push({ endSession });
 }

@@ -15,9 +15,19 @@ import type { Work } from "./work";
 const MAX_NOTES = 200;
 const OLDEST_FIRST = { position: z.object({ id: z.int() }), start: { id: 0 } };
 
-export async function listEvents(context: Context, viewer: Viewer, id: string, query: PageQuery): Promise<Page<StatusEvent>> {
+export async function listEvents(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+  query: PageQuery,
+): Promise<Page<StatusEvent>> {
   await requireParty(context, viewer, id);
-  return pageOf(query, OLDEST_FIRST, (after, limit) => listEventRows(context.database.db, id, after.id, limit), (event) => event);
+  return pageOf(
+    query,
+    OLDEST_FIRST,
+    (after, limit) => listEventRows(context.database.db, id, after.id, limit),
+    (event) => event,
+  );
 }
 
 /** Gives the entry's id. */
@@ -30,7 +40,9 @@ export async function addNote(work: Work, viewer: Viewer, id: string, note: stri
   const status = statusAt(request, now);
   if (status !== request.status) await expireIfLapsed(work, request);
   alert(work, "note", id, [otherParty(request, viewer.id)]);
-  return [String(await log(work, { ...request, status }, "note", { actor_id: viewer.id, at: iso(now), note }))];
+  return [
+    String(await log(work, { ...request, status }, "note", { actor_id: viewer.id, at: iso(now), note })),
+  ];
 }
 
 export function showEvent({ database }: Context, id: string): Promise<StatusEvent> {

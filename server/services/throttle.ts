@@ -26,11 +26,18 @@ export interface Throttle {
 export function createThrottle(engine: Engine, factor: number): Throttle {
   const counter = (rate: Rate): ReturnType<typeof sharedCounter> =>
     sharedCounter(engine, rate, Math.ceil(RATES[rate][0] * factor), RATES[rate][1]);
-  const counters = { writes: counter("writes"), uploads: counter("uploads"), passwords: counter("passwords"), entries: counter("entries") };
+  const counters = {
+    writes: counter("writes"),
+    uploads: counter("uploads"),
+    passwords: counter("passwords"),
+    entries: counter("entries"),
+  };
   return {
     async spend(rate, key) {
       await counters[rate].consume(key).catch((reason: unknown) => {
-        throw reason instanceof RateLimiterRes ? new RateLimited(Math.ceil(reason.msBeforeNext / 1000) || 1) : reason;
+        throw reason instanceof RateLimiterRes
+          ? new RateLimited(Math.ceil(reason.msBeforeNext / 1000) || 1)
+          : reason;
       });
     },
     async forgive(rate, key) {

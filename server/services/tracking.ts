@@ -9,7 +9,12 @@ import { requireParty } from "./reading";
 import type { Work } from "./work";
 
 /** `clockError` is how far the device's clock is behind ours. */
-export async function recordPings(work: Work, viewer: Viewer, pings: Ping[], clockError: number): Promise<[]> {
+export async function recordPings(
+  work: Work,
+  viewer: Viewer,
+  pings: Ping[],
+  clockError: number,
+): Promise<[]> {
   const now = work.clock();
   const fixes = pings.flatMap((ping): Fix[] => {
     const time = Date.parse(ping.recorded_at) + clockError;
@@ -24,7 +29,11 @@ export async function recordPings(work: Work, viewer: Viewer, pings: Ping[], clo
 }
 
 /** Only the newest: a trail would show other customers' addresses. */
-export async function showLocation(context: Context, viewer: Viewer, id: string): Promise<Output<typeof routes.getLocation>> {
+export async function showLocation(
+  context: Context,
+  viewer: Viewer,
+  id: string,
+): Promise<Output<typeof routes.getLocation>> {
   await requireParty(context, viewer, id);
   return findNewestPing(context.database.db, id);
 }

@@ -1,5 +1,12 @@
 import type { AlertKind } from "@shared/rules/alerts";
-import { hasEnded, LIFECYCLE, statusAt, type Action, type EventKind, type Status } from "@shared/rules/lifecycle";
+import {
+  hasEnded,
+  LIFECYCLE,
+  statusAt,
+  type Action,
+  type EventKind,
+  type Status,
+} from "@shared/rules/lifecycle";
 import { notFound, Refusal } from "../refusal";
 import { rejectPendingBids } from "../storage/bids";
 import { insertEvent } from "../storage/events";
@@ -45,7 +52,12 @@ export function otherParty(request: Parties, actorId: string | null): string | n
 }
 
 /** Tells these users' sockets to refetch. */
-export function announce(work: Work, type: "bid" | "status", request_id: string, users: (string | null)[]): void {
+export function announce(
+  work: Work,
+  type: "bid" | "status",
+  request_id: string,
+  users: (string | null)[],
+): void {
   for (const to of users) if (to) work.notices.push({ to, message: { type, request_id } });
 }
 
@@ -62,7 +74,13 @@ export function announceLoss(work: Work, requestId: string, losers: string[]): v
 }
 
 /** Writes a log entry for a locked request, after any change that it records. */
-export function log(work: Work, request: RequestState, kind: EventKind, entry: Entry, from = request.status): Promise<number> {
+export function log(
+  work: Work,
+  request: RequestState,
+  kind: EventKind,
+  entry: Entry,
+  from = request.status,
+): Promise<number> {
   announceChange(work, request, from === "open" && kind !== "note");
   return insertEvent(work.tx, {
     request_id: request.id,
@@ -88,7 +106,12 @@ const RECORDS = {
 } as const;
 
 /** Carries out an allowed action on a locked request. Only the award, one SQL function, goes another way. */
-export async function advance(work: Work, before: RequestState, action: Exclude<Action, "awarded">, entry: Entry): Promise<void> {
+export async function advance(
+  work: Work,
+  before: RequestState,
+  action: Exclude<Action, "awarded">,
+  entry: Entry,
+): Promise<void> {
   const record = RECORDS[action];
   const after: RequestState = { ...before, status: LIFECYCLE[action].to, updated_at: entry.at };
   after[record.time] = entry.occurred_at ?? entry.at;
@@ -98,5 +121,6 @@ export async function advance(work: Work, before: RequestState, action: Exclude<
   await saveProgress(work.tx, after);
   await log(work, after, action, entry, before.status);
   alert(work, action, before.id, [otherParty(before, entry.actor_id)]);
-  if (before.status === "open") announceLoss(work, before.id, await rejectPendingBids(work.tx, before.id, entry.at));
+  if (before.status === "open")
+    announceLoss(work, before.id, await rejectPendingBids(work.tx, before.id, entry.at));
 }

@@ -5,14 +5,29 @@ import { routes } from "@shared/contract";
 import type { Party } from "@shared/contract/account";
 import type { OfferedBid, OwnBid } from "@shared/contract/bids";
 import { pathFor } from "@shared/contract/route";
-import type { CodeState, DeliveryRequest, Listing, RequestDetail, RequestSummary, RequestView } from "@shared/contract/views";
+import type {
+  CodeState,
+  DeliveryRequest,
+  Listing,
+  RequestDetail,
+  RequestSummary,
+  RequestView,
+} from "@shared/contract/views";
 import { qrText, runningLock } from "@shared/rules/handover";
 import { isActive, ratingClosesAt, statusAt, type Status } from "@shared/rules/lifecycle";
 import { LIMITS } from "@shared/rules/limits";
 import type { OfferRow, OwnBidRow } from "../storage/bids";
 import type { CodeRow, PassRow } from "../storage/codes";
 import { PARTY_FIELDS, type PartyRow } from "../storage/profiles";
-import { BID_FIELDS, FULL_FIELDS, LISTING_FIELDS, SUMMARY_FIELDS, type AccessRow, type DetailRow, type FullRow } from "../storage/request-views";
+import {
+  BID_FIELDS,
+  FULL_FIELDS,
+  LISTING_FIELDS,
+  SUMMARY_FIELDS,
+  type AccessRow,
+  type DetailRow,
+  type FullRow,
+} from "../storage/request-views";
 import { pick } from "../storage/slots";
 import type { Pass } from "../templates/pass";
 import type { Viewer } from "./context";
@@ -45,7 +60,8 @@ export function seesInFull(viewer: Who, request: AccessRow, now: number): boolea
 /** For a viewer who `seesInFull`. */
 export function requestFor(viewer: Who, row: FullRow): DeliveryRequest {
   const request: DeliveryRequest = pick(row, FULL_FIELDS);
-  if (viewer.id === row.vendor_id) return Object.assign(request, pick(row, ["recipient_phone", "bid_count", "lowest_bid"]));
+  if (viewer.id === row.vendor_id)
+    return Object.assign(request, pick(row, ["recipient_phone", "bid_count", "lowest_bid"]));
   if (viewer.id === row.operator_id && isActive(row.status)) request.recipient_phone = row.recipient_phone;
   return request;
 }
@@ -91,7 +107,10 @@ export function detailFor(viewer: Who, row: DetailRow, { now, publicUrl }: Setti
     vendor: partyOf(row.vendor, isParty(viewer, row)),
     operator: row.operator && partyOf(row.operator, true),
     awarded_bid: row.awarded_bid_id ? row.bid : null,
-    handover: pickup && delivery ? { pickup: codeStateOf(pickup, isVendor, now), delivery: codeStateOf(delivery, isVendor, now) } : null,
+    handover:
+      pickup && delivery
+        ? { pickup: codeStateOf(pickup, isVendor, now), delivery: codeStateOf(delivery, isVendor, now) }
+        : null,
     ratings: row.ratings,
     rating_closes_at: ratingClosesAt(row),
   });
@@ -121,7 +140,9 @@ export function viewFor(viewer: Who, row: DetailRow, setting: Setting): RequestV
 
 export function offerOf(row: OfferRow): OfferedBid {
   const at_capacity = row.operator.active_jobs >= LIMITS.activeJobs;
-  return Object.assign(pick(row, BID_FIELDS), { operator: Object.assign(pick(row.operator, PARTY_FIELDS), { at_capacity }) });
+  return Object.assign(pick(row, BID_FIELDS), {
+    operator: Object.assign(pick(row.operator, PARTY_FIELDS), { at_capacity }),
+  });
 }
 
 export function ownBidFor(viewer: Who, { request, ...bid }: OwnBidRow, now: number): OwnBid {

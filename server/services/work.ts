@@ -81,10 +81,17 @@ async function settle(context: Context, attempt: Attempt, write: Write<string[]>
 }
 
 /** Every write goes through here: look up its key, act, store the outcome, commit, publish. */
-export async function writeOnce<Ids extends string[]>(context: Context, attempt: Attempt | null, write: Write<Ids>): Promise<Ids> {
+export async function writeOnce<Ids extends string[]>(
+  context: Context,
+  attempt: Attempt | null,
+  write: Write<Ids>,
+): Promise<Ids> {
   const outcome = attempt ? await settle(context, attempt, write) : toOutcome(await transact(context, write));
   if (attempt && "fingerprint" in outcome && outcome.fingerprint !== attempt.fingerprint) {
-    throw new Refusal("idempotency_key_reused", "That Idempotency-Key was used for a different call. Use a new one.");
+    throw new Refusal(
+      "idempotency_key_reused",
+      "That Idempotency-Key was used for a different call. Use a new one.",
+    );
   }
   if (outcome.error) throw new Refusal(outcome.error.code, outcome.error.message, outcome.error);
   return outcome.ids as Ids;

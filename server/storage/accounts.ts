@@ -50,11 +50,19 @@ export async function deleteSessionsOf(db: Db, accountId: string, keepHash = "")
 
 /** False if the e-mail is taken. */
 export async function insertAccount(db: Db, account: AccountRow): Promise<boolean> {
-  const inserted = await db.insert(accounts).values(account).onConflictDoNothing().returning({ id: accounts.id });
+  const inserted = await db
+    .insert(accounts)
+    .values(account)
+    .onConflictDoNothing()
+    .returning({ id: accounts.id });
   return inserted.length > 0;
 }
 
-export async function findAccount(db: Db, by: "id" | "email", value: string): Promise<AccountRow | undefined> {
+export async function findAccount(
+  db: Db,
+  by: "id" | "email",
+  value: string,
+): Promise<AccountRow | undefined> {
   return (await db.select().from(accounts).where(eq(accounts[by], value)))[0];
 }
 

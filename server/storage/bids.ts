@@ -9,20 +9,34 @@ import type { RequestRow } from "./requests";
 import { bids, profiles, requests } from "./schema";
 import { only, pick, slot, slots } from "./slots";
 
-const insertQuery = prepared((db) => db.insert(bids).values(slots(...BID_FIELDS)).onConflictDoNothing());
+const insertQuery = prepared((db) =>
+  db
+    .insert(bids)
+    .values(slots(...BID_FIELDS))
+    .onConflictDoNothing(),
+);
 
 /** False if the Operator has a pending bid there already. */
 export async function insertBid(db: Db, bid: Bid): Promise<boolean> {
   return (await insertQuery(db).execute(bid)).rowCount === 1;
 }
 
-const findQuery = prepared((db) => db.select().from(bids).where(eq(bids.id, slot("id"))));
+const findQuery = prepared((db) =>
+  db
+    .select()
+    .from(bids)
+    .where(eq(bids.id, slot("id"))),
+);
 
 export async function findBid(db: Db, id: string): Promise<Bid | undefined> {
   return (await findQuery(db).execute({ id }))[0];
 }
 
-export async function findPendingBid(db: Db, requestId: string, operatorId: string): Promise<Bid | undefined> {
+export async function findPendingBid(
+  db: Db,
+  requestId: string,
+  operatorId: string,
+): Promise<Bid | undefined> {
   const [bid] = await db
     .select()
     .from(bids)
@@ -51,7 +65,8 @@ export async function rejectPendingBids(db: Db, requestId: string, at: string): 
   return (await rejectQuery(db).execute({ requestId, at })).map(({ id }) => id);
 }
 
-export type AwardRefusal = "not_found" | "request_not_open" | "bid_unavailable" | "bid_changed" | "at_capacity";
+export type AwardRefusal =
+  "not_found" | "request_not_open" | "bid_unavailable" | "bid_changed" | "at_capacity";
 
 interface Award {
   refusal: AwardRefusal | null;
@@ -68,10 +83,15 @@ const awardQuery = prepared((db) =>
       winner: sql<string>`winner`,
       losers: sql<string[]>`losers`,
     })
-    .from(sql`award_bid(${slot("id")}, ${slot("version")}, ${slot("vendorId")}, ${slot("at")}, ${LIMITS.activeJobs})`),
+    .from(
+      sql`award_bid(${slot("id")}, ${slot("version")}, ${slot("vendorId")}, ${slot("at")}, ${LIMITS.activeJobs})`,
+    ),
 );
 
-export async function awardBid(db: Db, choice: { id: string; version: number; vendorId: string; at: string }): Promise<Award> {
+export async function awardBid(
+  db: Db,
+  choice: { id: string; version: number; vendorId: string; at: string },
+): Promise<Award> {
   return only(await awardQuery(db).execute(choice));
 }
 
@@ -130,6 +150,13 @@ export function listOwnBidRows(
   return ownBidsQuery(db).execute(filter);
 }
 
-export function countBidsByStatus(db: Db, operatorId: string): Promise<{ status: BidStatus; total: number }[]> {
-  return db.select({ status: bids.status, total: count() }).from(bids).where(eq(bids.operator_id, operatorId)).groupBy(bids.status);
+export function countBidsByStatus(
+  db: Db,
+  operatorId: string,
+): Promise<{ status: BidStatus; total: number }[]> {
+  return db
+    .select({ status: bids.status, total: count() })
+    .from(bids)
+    .where(eq(bids.operator_id, operatorId))
+    .groupBy(bids.status);
 }

@@ -14,9 +14,17 @@ export const codesOfRequest = jsonRows<CodeRow>(
   sql`from ${handoverCodes} where ${handoverCodes.request_id} = ${requests.id}`,
 );
 
-const thisCode = and(eq(handoverCodes.request_id, slot("request_id")), eq(handoverCodes.handover, slot("handover")));
+const thisCode = and(
+  eq(handoverCodes.request_id, slot("request_id")),
+  eq(handoverCodes.handover, slot("handover")),
+);
 const findQuery = prepared((db) => db.select().from(handoverCodes).where(thisCode));
-const saveQuery = prepared((db) => db.update(handoverCodes).set(slots("wrong_entries", "locked_until", "used_at")).where(thisCode));
+const saveQuery = prepared((db) =>
+  db
+    .update(handoverCodes)
+    .set(slots("wrong_entries", "locked_until", "used_at"))
+    .where(thisCode),
+);
 
 export async function findCode(db: Db, request_id: string, handover: Handover): Promise<CodeRow> {
   return only(await findQuery(db).execute({ request_id, handover }));
@@ -26,13 +34,22 @@ export async function saveCodeState(db: Db, code: CodeRow): Promise<void> {
   await saveQuery(db).execute(code);
 }
 
-export async function reissueCode(db: Db, { request_id, handover, code }: CodeRow, at: string): Promise<void> {
+export async function reissueCode(
+  db: Db,
+  { request_id, handover, code }: CodeRow,
+  at: string,
+): Promise<void> {
   await db.insert(replacedCodes).values({ request_id, handover, code, replaced_at: at });
   await db.execute(sql`select issue_code(${request_id}, ${handover})`);
 }
 
 /** Whether `entered` was this handover's code until some time after `since`. */
-export async function wasCodeAfter(db: Db, current: CodeRow, entered: string, since: string): Promise<boolean> {
+export async function wasCodeAfter(
+  db: Db,
+  current: CodeRow,
+  entered: string,
+  since: string,
+): Promise<boolean> {
   const matches = await db.$count(
     replacedCodes,
     and(

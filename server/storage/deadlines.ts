@@ -27,12 +27,20 @@ export async function findLapsed(db: Db, at: string, user: string | null, limit:
 }
 
 /** Marks open requests that close by `until` as reminded. Rows that are busy wait for the next round. */
-export function claimReminders(db: Db, until: string, limit: number): Promise<{ id: string; vendor_id: string }[]> {
+export function claimReminders(
+  db: Db,
+  until: string,
+  limit: number,
+): Promise<{ id: string; vendor_id: string }[]> {
   const due = db
     .select({ id: requests.id })
     .from(requests)
     .where(and(isOpen, lte(requests.bidding_closes_at, until), not(requests.reminded)))
     .limit(limit)
     .for("no key update", { skipLocked: true });
-  return db.update(requests).set({ reminded: true }).where(inArray(requests.id, due)).returning(pick(requests, ["id", "vendor_id"]));
+  return db
+    .update(requests)
+    .set({ reminded: true })
+    .where(inArray(requests.id, due))
+    .returning(pick(requests, ["id", "vendor_id"]));
 }

@@ -15,18 +15,32 @@ function touchedBy(id: string, role: Role): SQL {
 }
 
 export function lockTouchedRequests(db: Db, id: string, role: Role): Promise<Touched[]> {
-  return db.select(pick(requests, ["id", "status"])).from(requests).where(touchedBy(id, role)).orderBy(requests.id).for("no key update");
+  return db
+    .select(pick(requests, ["id", "status"]))
+    .from(requests)
+    .where(touchedBy(id, role))
+    .orderBy(requests.id)
+    .for("no key update");
 }
 
 export function findTouchedRequests(db: Db, id: string, role: Role): Promise<Touched[]> {
-  return db.select(pick(requests, ["id", "status"])).from(requests).where(touchedBy(id, role));
+  return db
+    .select(pick(requests, ["id", "status"]))
+    .from(requests)
+    .where(touchedBy(id, role));
 }
 
 export async function eraseRecipientPhones(db: Db, vendorId: string): Promise<void> {
-  await db.update(requests).set({ recipient_phone: null }).where(and(eq(requests.vendor_id, vendorId), isNotNull(requests.recipient_phone)));
+  await db
+    .update(requests)
+    .set({ recipient_phone: null })
+    .where(and(eq(requests.vendor_id, vendorId), isNotNull(requests.recipient_phone)));
 }
 
 export async function erasePings(db: Db, id: string, role: Role): Promise<void> {
-  const jobs = db.select({ id: requests.id }).from(requests).where(eq(requests[`${role}_id`], id));
+  const jobs = db
+    .select({ id: requests.id })
+    .from(requests)
+    .where(eq(requests[`${role}_id`], id));
   await db.delete(locationPings).where(inArray(locationPings.request_id, jobs));
 }

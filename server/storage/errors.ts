@@ -14,5 +14,8 @@ const OUTAGE_MESSAGE = /connection terminated|not queryable|timeout exceeded whe
 export function isOutage(error: unknown): boolean {
   const cause = rootCause(error);
   if (cause instanceof pg.DatabaseError) return OUTAGE_STATE.test(cause.code ?? "");
-  return cause instanceof Error && ("syscall" in cause || cause instanceof AggregateError || OUTAGE_MESSAGE.test(cause.message));
+  return (
+    cause instanceof Error &&
+    ("syscall" in cause || cause instanceof AggregateError || OUTAGE_MESSAGE.test(cause.message))
+  );
 }

@@ -5,10 +5,24 @@ import { prepared, type Db } from "./database";
 import { profiles, statusEvents } from "./schema";
 import { only, pick, slot, slots } from "./slots";
 
-const WRITTEN = ["request_id", "kind", "from_status", "to_status", "actor_id", "at", "occurred_at", "note"] as const;
+const WRITTEN = [
+  "request_id",
+  "kind",
+  "from_status",
+  "to_status",
+  "actor_id",
+  "at",
+  "occurred_at",
+  "note",
+] as const;
 type NewEvent = Pick<StatusEvent, (typeof WRITTEN)[number]>;
 
-const insertQuery = prepared((db) => db.insert(statusEvents).values(slots(...WRITTEN)).returning({ id: statusEvents.id }));
+const insertQuery = prepared((db) =>
+  db
+    .insert(statusEvents)
+    .values(slots(...WRITTEN))
+    .returning({ id: statusEvents.id }),
+);
 
 export async function insertEvent(db: Db, event: NewEvent): Promise<number> {
   return only(await insertQuery(db).execute(event)).id;
@@ -17,7 +31,11 @@ export async function insertEvent(db: Db, event: NewEvent): Promise<number> {
 function eventsWhere(condition?: SQL): (db: Db, values: Record<string, unknown>) => Promise<StatusEvent[]> {
   const query = prepared((db) =>
     db
-      .select({ ...pick(statusEvents, ["id", ...WRITTEN, "hash"]), actor_name: profiles.business_name, actor_role: profiles.role })
+      .select({
+        ...pick(statusEvents, ["id", ...WRITTEN, "hash"]),
+        actor_name: profiles.business_name,
+        actor_role: profiles.role,
+      })
       .from(statusEvents)
       .leftJoin(profiles, eq(profiles.id, statusEvents.actor_id))
       .where(condition)
@@ -27,10 +45,17 @@ function eventsWhere(condition?: SQL): (db: Db, values: Record<string, unknown>)
   return (db, values) => query(db).execute(values);
 }
 
-const eventsOfRequest = eventsWhere(and(eq(statusEvents.request_id, slot("requestId")), gt(statusEvents.id, slot("after"))));
+const eventsOfRequest = eventsWhere(
+  and(eq(statusEvents.request_id, slot("requestId")), gt(statusEvents.id, slot("after"))),
+);
 const eventById = eventsWhere(eq(statusEvents.id, slot("id")));
 
-export function listEventRows(db: Db, requestId: string, after: number, limit: number): Promise<StatusEvent[]> {
+export function listEventRows(
+  db: Db,
+  requestId: string,
+  after: number,
+  limit: number,
+): Promise<StatusEvent[]> {
   return eventsOfRequest(db, { requestId, after, limit });
 }
 

@@ -7,7 +7,9 @@ import { iso } from "@shared/rules/time";
  */
 export function jsonRows<Row>(columns: { [Name in keyof Row]: AnyColumn }, source: SQL): SQL<Row[]> {
   const entries = Object.entries<AnyColumn>(columns);
-  const times = entries.filter(([, column]) => column.getSQLType().startsWith("timestamp")).map(([name]) => name);
+  const times = entries
+    .filter(([, column]) => column.getSQLType().startsWith("timestamp"))
+    .map(([name]) => name);
   const pairs = entries.map(([name, column]) => sql`${sql.raw(`'${name}'`)}, ${column}`);
   return sql`(select coalesce(json_agg(json_build_object(${sql.join(pairs, sql`, `)})), '[]') ${source})`.mapWith(
     (rows: Record<string, unknown>[]) => {

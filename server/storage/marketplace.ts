@@ -36,7 +36,11 @@ function nearbyQuery(size?: Size): (db: Db, values: Record<string, unknown>) => 
   ) nearest`;
   const query = prepared((db) =>
     db
-      .select({ ...pick(requests, LISTING_FIELDS), my_bid: pick(bids, BID_FIELDS), chord: sql<number>`nearest.chord` })
+      .select({
+        ...pick(requests, LISTING_FIELDS),
+        my_bid: pick(bids, BID_FIELDS),
+        chord: sql<number>`nearest.chord`,
+      })
       .from(requests)
       .innerJoin(nearest, sql`nearest.id = ${requests.id}`)
       .leftJoin(bids, eq(bids.id, LATEST_OWN_BID))

@@ -15,7 +15,10 @@ const insertQuery = prepared((db) => {
   const stored = db.$with("stored", {}).as(sql`
     insert into notifications (profile_id, request_id, kind, created_at)
     select profile_id, request_id, kind, ${slot("at")} from json_populate_recordset(null::notifications, ${slot("alerts")})`);
-  return db.with(stored).select({ done: sql`true` }).from(sql`(values (1)) one`);
+  return db
+    .with(stored)
+    .select({ done: sql`true` })
+    .from(sql`(values (1)) one`);
 });
 
 export async function insertAlerts(db: Db, alerts: NewAlert[], at: string): Promise<void> {
@@ -23,7 +26,10 @@ export async function insertAlerts(db: Db, alerts: NewAlert[], at: string): Prom
 }
 
 export interface AlertRow extends Omit<typeof notifications.$inferSelect, "profile_id"> {
-  request: Pick<RequestRow, "reference" | "pickup_area" | "dropoff_area" | "cancel_reason" | "failure_reason">;
+  request: Pick<
+    RequestRow,
+    "reference" | "pickup_area" | "dropoff_area" | "cancel_reason" | "failure_reason"
+  >;
 }
 
 const own = eq(notifications.profile_id, slot("viewer"));
@@ -32,7 +38,13 @@ const listQuery = prepared((db) =>
   db
     .select({
       ...pick(notifications, ["id", "kind", "request_id", "created_at", "read_at"]),
-      request: pick(requests, ["reference", "pickup_area", "dropoff_area", "cancel_reason", "failure_reason"]),
+      request: pick(requests, [
+        "reference",
+        "pickup_area",
+        "dropoff_area",
+        "cancel_reason",
+        "failure_reason",
+      ]),
     })
     .from(notifications)
     .innerJoin(requests, eq(requests.id, notifications.request_id))
@@ -49,7 +61,15 @@ export function listAlertRows(db: Db, viewer: string, before: number, limit: num
 const unreadQuery = prepared((db) =>
   db
     .select({ unread: sql`count(*) filter (where read_at is null)`.mapWith(Number) })
-    .from(db.select({ read_at: notifications.read_at }).from(notifications).where(own).orderBy(desc(notifications.id)).limit(100).as("newest")),
+    .from(
+      db
+        .select({ read_at: notifications.read_at })
+        .from(notifications)
+        .where(own)
+        .orderBy(desc(notifications.id))
+        .limit(100)
+        .as("newest"),
+    ),
 );
 
 export async function countUnread(db: Db, viewer: string): Promise<number> {
@@ -60,5 +80,7 @@ export async function markRead(db: Db, viewer: string, upTo: number, read_at: st
   await db
     .update(notifications)
     .set({ read_at })
-    .where(and(eq(notifications.profile_id, viewer), lte(notifications.id, upTo), isNull(notifications.read_at)));
+    .where(
+      and(eq(notifications.profile_id, viewer), lte(notifications.id, upTo), isNull(notifications.read_at)),
+    );
 }

@@ -8,8 +8,16 @@ export async function insertPhoto(db: Db, photo: typeof photos.$inferInsert): Pr
   await db.insert(photos).values(photo);
 }
 
-export async function findPhoto(db: Db, path: string): Promise<{ owner_id: string; content: Buffer } | undefined> {
-  return (await db.select(pick(photos, ["owner_id", "content"])).from(photos).where(eq(photos.path, path)))[0];
+export async function findPhoto(
+  db: Db,
+  path: string,
+): Promise<{ owner_id: string; content: Buffer } | undefined> {
+  return (
+    await db
+      .select(pick(photos, ["owner_id", "content"]))
+      .from(photos)
+      .where(eq(photos.path, path))
+  )[0];
 }
 
 /** Those of `paths` that this user uploaded, held against the purge until the transaction ends. */
@@ -23,5 +31,8 @@ export async function holdOwnPhotos(db: Db, ownerId: string, paths: string[]): P
 }
 
 export function findRequestsShowing(db: Db, path: string): Promise<AccessRow[]> {
-  return db.select(accessColumns).from(requests).where(or(eq(requests.photo_path, path), eq(requests.proof_photo_path, path)));
+  return db
+    .select(accessColumns)
+    .from(requests)
+    .where(or(eq(requests.photo_path, path), eq(requests.proof_photo_path, path)));
 }

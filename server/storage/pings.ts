@@ -49,7 +49,11 @@ const attachQuery = prepared((db) => {
 });
 
 /** Stores each fix once for each job then in hand. Gives the jobs whose newest position it changed. */
-export function attachFixes(db: Db, operatorId: string, fixes: Fix[]): Promise<(Ping & { request_id: string; vendor_id: string })[]> {
+export function attachFixes(
+  db: Db,
+  operatorId: string,
+  fixes: Fix[],
+): Promise<(Ping & { request_id: string; vendor_id: string })[]> {
   const earliest = fixes.map((fix) => fix.recorded_at).sort()[0];
   return attachQuery(db).execute({ operatorId, earliest, fixes: JSON.stringify(fixes) });
 }
@@ -58,7 +62,10 @@ const newestQuery = prepared((db) =>
   db
     .select({
       ping: pick(locationPings, PING_FIELDS),
-      ping_count: sql`(select count(*) from location_pings every where every.request_id = ${slot("requestId")})`.mapWith(Number),
+      ping_count:
+        sql`(select count(*) from location_pings every where every.request_id = ${slot("requestId")})`.mapWith(
+          Number,
+        ),
     })
     .from(locationPings)
     .where(eq(locationPings.request_id, slot("requestId")))
@@ -66,6 +73,9 @@ const newestQuery = prepared((db) =>
     .limit(1),
 );
 
-export async function findNewestPing(db: Db, requestId: string): Promise<{ ping: Ping | null; ping_count: number }> {
+export async function findNewestPing(
+  db: Db,
+  requestId: string,
+): Promise<{ ping: Ping | null; ping_count: number }> {
   return (await newestQuery(db).execute({ requestId }))[0] ?? { ping: null, ping_count: 0 };
 }

@@ -6,13 +6,35 @@ import { pick, slot } from "./slots";
 
 export type NewProfile = typeof profiles.$inferInsert;
 
-export const PARTY_FIELDS = ["id", "display_name", "business_name", "vehicle_type", "rating_avg", "rating_count", "completed_jobs"] as const;
+export const PARTY_FIELDS = [
+  "id",
+  "display_name",
+  "business_name",
+  "vehicle_type",
+  "rating_avg",
+  "rating_count",
+  "completed_jobs",
+] as const;
 export type PartyRow = Pick<typeof profiles.$inferSelect, (typeof PARTY_FIELDS)[number] | "phone">;
 
 const profileQuery = prepared((db) =>
   db
     .select({
-      ...pick(profiles, [...PARTY_FIELDS, "role", "phone", "base_city", "base_lat", "base_lng", "country", "time_zone", "currency", "push_id", "notify_bids", "notify_jobs", "created_at"]),
+      ...pick(profiles, [
+        ...PARTY_FIELDS,
+        "role",
+        "phone",
+        "base_city",
+        "base_lat",
+        "base_lng",
+        "country",
+        "time_zone",
+        "currency",
+        "push_id",
+        "notify_bids",
+        "notify_jobs",
+        "created_at",
+      ]),
       email: accounts.email,
     })
     .from(profiles)

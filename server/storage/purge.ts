@@ -1,7 +1,15 @@
 import { lt, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Db } from "./database";
-import { locationPings, notifications, photos, rateLimits, requests, sessions, writeOutcomes } from "./schema";
+import {
+  locationPings,
+  notifications,
+  photos,
+  rateLimits,
+  requests,
+  sessions,
+  writeOutcomes,
+} from "./schema";
 
 /** Small enough that the embedded engine's one connection is soon free again. */
 const BATCH = 1000;
@@ -36,5 +44,8 @@ export async function purgeUnusedPhotos(db: Db, at: string): Promise<void> {
 }
 
 export async function reviewPhoto(db: Db, path: string, review_at: string): Promise<void> {
-  await db.update(photos).set({ review_at }).where(sql`${photos.path} = ${path}`);
+  await db
+    .update(photos)
+    .set({ review_at })
+    .where(sql`${photos.path} = ${path}`);
 }

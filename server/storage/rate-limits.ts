@@ -4,7 +4,12 @@ import type { Engine } from "./database";
 import { rateLimits } from "./schema";
 
 /** A counter that all servers share. */
-export function sharedCounter(engine: Engine, name: string, points: number, seconds: number): RateLimiterPostgres {
+export function sharedCounter(
+  engine: Engine,
+  name: string,
+  points: number,
+  seconds: number,
+): RateLimiterPostgres {
   return new RateLimiterPostgres({
     storeClient: engine.pool,
     storeType: "pool",

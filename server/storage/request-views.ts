@@ -10,22 +10,74 @@ import type { RequestRow } from "./requests";
 import { bids, profiles, requests, STAGE } from "./schema";
 import { pick, slot } from "./slots";
 
-export const SUMMARY_FIELDS = ["id", "reference", "status", "size", "pickup_area", "dropoff_area", "currency"] as const;
+export const SUMMARY_FIELDS = [
+  "id",
+  "reference",
+  "status",
+  "size",
+  "pickup_area",
+  "dropoff_area",
+  "currency",
+] as const;
 
 export const LISTING_FIELDS = [
-  ...SUMMARY_FIELDS, "version", "description", "pickup_address", "pickup_lat", "pickup_lng", "pickup_precision",
-  "dropoff_address", "dropoff_lat", "dropoff_lng", "dropoff_precision", "pickup_from", "deliver_by", "bidding_closes_at", "budget",
+  ...SUMMARY_FIELDS,
+  "version",
+  "description",
+  "pickup_address",
+  "pickup_lat",
+  "pickup_lng",
+  "pickup_precision",
+  "dropoff_address",
+  "dropoff_lat",
+  "dropoff_lng",
+  "dropoff_precision",
+  "pickup_from",
+  "deliver_by",
+  "bidding_closes_at",
+  "budget",
 ] as const;
 
 export const FULL_FIELDS = [
-  ...LISTING_FIELDS, "vendor_id", "operator_id", "awarded_bid_id", "agreed_amount", "weight_kg", "photo_path", "proof_photo_path",
-  "recipient_name", "failure_reason", "cancel_reason", "awarded_at", "arrived_at", "picked_up_at", "ended_at", "created_at", "updated_at",
+  ...LISTING_FIELDS,
+  "vendor_id",
+  "operator_id",
+  "awarded_bid_id",
+  "agreed_amount",
+  "weight_kg",
+  "photo_path",
+  "proof_photo_path",
+  "recipient_name",
+  "failure_reason",
+  "cancel_reason",
+  "awarded_at",
+  "arrived_at",
+  "picked_up_at",
+  "ended_at",
+  "created_at",
+  "updated_at",
 ] as const;
 
-export const BID_FIELDS = ["id", "request_id", "operator_id", "amount", "pickup_eta", "delivery_eta", "note", "status", "version", "request_version", "created_at", "updated_at"] as const;
+export const BID_FIELDS = [
+  "id",
+  "request_id",
+  "operator_id",
+  "amount",
+  "pickup_eta",
+  "delivery_eta",
+  "note",
+  "status",
+  "version",
+  "request_version",
+  "created_at",
+  "updated_at",
+] as const;
 
 /** Rows hold more than any one viewer may see. Only the visibility rules turn them into answers. */
-export interface FullRow extends Pick<RequestRow, (typeof FULL_FIELDS)[number] | "recipient_phone" | "stage"> {
+export interface FullRow extends Pick<
+  RequestRow,
+  (typeof FULL_FIELDS)[number] | "recipient_phone" | "stage"
+> {
   bid_count: number;
   lowest_bid: number | null;
 }
@@ -71,7 +123,10 @@ const detailQuery = prepared((db) => {
     .leftJoin(operator, eq(operator.id, requests.operator_id))
     .leftJoin(
       bids,
-      eq(bids.id, sql`case when ${requests.vendor_id} = ${slot("viewer")} then ${requests.awarded_bid_id} else ${LATEST_OWN_BID} end`),
+      eq(
+        bids.id,
+        sql`case when ${requests.vendor_id} = ${slot("viewer")} then ${requests.awarded_bid_id} else ${LATEST_OWN_BID} end`,
+      ),
     )
     .where(eq(requests.id, slot("id")));
 });
@@ -82,7 +137,13 @@ export async function findDetail(db: Db, id: string, viewer: string): Promise<De
 
 /** The least that decides who may see a request. */
 export type AccessRow = Pick<RequestRow, "id" | "vendor_id" | "operator_id" | "status" | "bidding_closes_at">;
-export const accessColumns = pick(requests, ["id", "vendor_id", "operator_id", "status", "bidding_closes_at"]);
+export const accessColumns = pick(requests, [
+  "id",
+  "vendor_id",
+  "operator_id",
+  "status",
+  "bidding_closes_at",
+]);
 
 const accessQuery = prepared((db) =>
   db
@@ -91,12 +152,20 @@ const accessQuery = prepared((db) =>
     .where(eq(requests.id, slot("id"))),
 );
 
-export async function findAccess(db: Db, id: string, viewer: string): Promise<(AccessRow & { has_bid: boolean }) | undefined> {
+export async function findAccess(
+  db: Db,
+  id: string,
+  viewer: string,
+): Promise<(AccessRow & { has_bid: boolean }) | undefined> {
   return (await accessQuery(db).execute({ id, viewer }))[0];
 }
 
 export function findFullRows(db: Db, ids: string[]): Promise<FullRow[]> {
-  return db.select(fullColumns).from(requests).where(sql`${requests.id} = any(${sql.param(ids)})`).orderBy(requests.id);
+  return db
+    .select(fullColumns)
+    .from(requests)
+    .where(sql`${requests.id} = any(${sql.param(ids)})`)
+    .orderBy(requests.id);
 }
 
 function ownedBy(role: Role): SQL {
@@ -120,8 +189,12 @@ export interface ListFilter {
   limit: number;
 }
 
-function listQuery(role: Role, order: "status" | "newest"): (db: Db, filter: ListFilter) => Promise<FullRow[]> {
-  const keys = order === "status" ? (["stage", "created_at", "id"] as const) : (["created_at", "id"] as const);
+function listQuery(
+  role: Role,
+  order: "status" | "newest",
+): (db: Db, filter: ListFilter) => Promise<FullRow[]> {
+  const keys =
+    order === "status" ? (["stage", "created_at", "id"] as const) : (["created_at", "id"] as const);
   const columns = keys.map((key) => requests[key]);
   const query = prepared((db) =>
     db

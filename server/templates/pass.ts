@@ -30,8 +30,16 @@ const STYLE = `
   @media print { section { border: 1px solid var(--border); break-inside: avoid; } }`;
 
 const WORDS = {
-  pickup: { title: "A courier is coming to collect", due: "from", advice: "Show this only as you hand the parcel over." },
-  delivery: { title: "A parcel is on its way", due: "by", advice: "Show this only once the parcel is in your hands." },
+  pickup: {
+    title: "A courier is coming to collect",
+    due: "from",
+    advice: "Show this only as you hand the parcel over.",
+  },
+  delivery: {
+    title: "A parcel is on its way",
+    due: "by",
+    advice: "Show this only once the parcel is in your hands.",
+  },
 };
 
 const STATUS_WORDS: Partial<Record<Status, string>> = {
@@ -50,7 +58,15 @@ const SPENT_TITLES: Partial<Record<Status, string>> = {
 };
 
 function passPage(title: string, content: Html): string {
-  return page("Courier pass", STYLE, html`<main><p class="brand">Courier</p><h1>${title}</h1>${content}</main>`);
+  return page(
+    "Courier pass",
+    STYLE,
+    html`<main>
+      <p class="brand">Courier</p>
+      <h1>${title}</h1>
+      ${content}
+    </main>`,
+  );
 }
 
 async function codeCard(handover: Handover, { code, qr }: { code: string; qr: string }): Promise<Html> {
@@ -66,7 +82,13 @@ async function codeCard(handover: Handover, { code, qr }: { code: string; qr: st
 export async function renderPass(pass: Pass): Promise<string> {
   const words = WORDS[pass.handover];
   const due = new Date(pass.due).toLocaleString("en-GB", {
-    weekday: "short", day: "numeric", month: "short", hour: "2-digit", minute: "2-digit", timeZoneName: "short", timeZone: pass.time_zone,
+    weekday: "short",
+    day: "numeric",
+    month: "short",
+    hour: "2-digit",
+    minute: "2-digit",
+    timeZoneName: "short",
+    timeZone: pass.time_zone,
   });
   const title = pass.secret ? words.title : (SPENT_TITLES[pass.status] ?? "The parcel was collected");
   return passPage(
@@ -75,7 +97,9 @@ export async function renderPass(pass: Pass): Promise<string> {
       ${pass.secret ? await codeCard(pass.handover, pass.secret) : html`<section><p>This code is no longer needed.</p></section>`}
       <section class="job">
         <div>
-          <p><strong><bdi>${pass.courier}</bdi></strong></p>
+          <p>
+            <strong><bdi>${pass.courier}</bdi></strong>
+          </p>
           <p class="muted reference">${pass.reference}</p>
         </div>
         <span class="pill">${STATUS_WORDS[pass.status]}</span>
@@ -86,6 +110,8 @@ export async function renderPass(pass: Pass): Promise<string> {
 export function renderMissingPass(): string {
   return passPage(
     "This pass does not work",
-    html`<section><p>Its code may have been replaced, or the link cut short. Ask the sender for a new one.</p></section>`,
+    html`<section>
+      <p>Its code may have been replaced, or the link cut short. Ask the sender for a new one.</p>
+    </section>`,
   );
 }

@@ -40,7 +40,9 @@ export function apiAt(url: string, token?: string) {
       headers["content-type"] = "application/json";
     }
     const search = new URLSearchParams(
-      Object.entries(query).flatMap(([name, value]) => (value === undefined || value === null ? [] : [[name, String(value)]])),
+      Object.entries(query).flatMap(([name, value]) =>
+        value === undefined || value === null ? [] : [[name, String(value)]],
+      ),
     );
     const response = await fetch(`${url}${pathFor(route, params)}?${search}`, {
       method: route.method.toUpperCase(),
@@ -51,13 +53,21 @@ export function apiAt(url: string, token?: string) {
     const text = bytes.toString();
     const json = response.headers.get("content-type")?.includes("json") ? JSON.parse(text) : undefined;
     if (response.ok) route.output?.parse(json);
-    return { status: response.status, headers: response.headers, bytes, text, body: json, error: json?.error };
+    return {
+      status: response.status,
+      headers: response.headers,
+      bytes,
+      text,
+      body: json,
+      error: json?.error,
+    };
   }
 
   /** The answer's body. Anything but success fails the test. */
   async function ok<R extends Route>(route: R, options?: CallOptions<R>): Promise<Output<R>> {
     const answer = await call(route, options);
-    if (answer.status >= 300) throw new Error(`${route.method} ${route.path}: ${answer.status} ${answer.text}`);
+    if (answer.status >= 300)
+      throw new Error(`${route.method} ${route.path}: ${answer.status} ${answer.text}`);
     return answer.body;
   }
 

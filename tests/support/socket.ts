@@ -13,7 +13,8 @@ export async function openSocket(url: string, token?: string) {
   const closed = new Promise<number>((resolve) => socket.on("close", resolve));
   await once(socket, "open");
 
-  const send = (message: unknown) => socket.send(typeof message === "string" ? message : JSON.stringify(message));
+  const send = (message: unknown) =>
+    socket.send(typeof message === "string" ? message : JSON.stringify(message));
 
   /** The first message of one of these types that has not been taken yet. */
   async function next(...types: ServerMessage["type"][]) {

@@ -21,7 +21,9 @@ export interface User extends Api {
 type Fields = Record<string, unknown>;
 
 export const photoBytes = (width = 64, height = 48) =>
-  sharp({ create: { width, height, channels: 3, background: "tan" } }).jpeg().toBuffer();
+  sharp({ create: { width, height, channels: 3, background: "tan" } })
+    .jpeg()
+    .toBuffer();
 
 /** A well-formed code that is not the one given. */
 export const otherCode = (code: string | undefined) => (code === "0000" ? "0001" : "0000");
@@ -39,8 +41,15 @@ export function worldAt(url: string, now: () => number = Date.now) {
     const defaults =
       role === "vendor"
         ? { display_name: "Ada Marsh", business_name: "Kirkgate Books", phone: "+441632960100" }
-        : { display_name: "Sam Okafor", business_name: "Aire Valley Vans", phone: "+441632960200", vehicle_type: "van" };
-    const profile = await api.ok(routes.createProfile, { body: { role, base_city: "Leeds, UK", ...defaults, ...fields } });
+        : {
+            display_name: "Sam Okafor",
+            business_name: "Aire Valley Vans",
+            phone: "+441632960200",
+            vehicle_type: "van",
+          };
+    const profile = await api.ok(routes.createProfile, {
+      body: { role, base_city: "Leeds, UK", ...defaults, ...fields },
+    });
     return { ...api, id: profile.id, email, token, profile };
   }
 
@@ -72,25 +81,42 @@ export function worldAt(url: string, now: () => number = Date.now) {
   const post = (vendor: Api, fields?: Fields) => vendor.ok(routes.postRequest, { body: requestBody(fields) });
 
   const bid = (operator: Api, request: { id: string; version: number }, fields?: Fields) =>
-    operator.ok(routes.placeBid, { params: { id: request.id }, body: bidBody({ request_version: request.version, ...fields }) });
+    operator.ok(routes.placeBid, {
+      params: { id: request.id },
+      body: bidBody({ request_version: request.version, ...fields }),
+    });
 
-  const accept = (vendor: Api, { id, version }: Bid) => vendor.ok(routes.acceptBid, { params: { id }, body: { version } });
+  const accept = (vendor: Api, { id, version }: Bid) =>
+    vendor.ok(routes.acceptBid, { params: { id }, body: { version } });
 
-  const upload = async (owner: Api) => (await owner.ok(routes.uploadPhoto, { file: await photoBytes() })).path;
+  const upload = async (owner: Api) =>
+    (await owner.ok(routes.uploadPhoto, { file: await photoBytes() })).path;
 
   /** The whole answer, since moves are often meant to be refused. */
-  const move = (operator: Api, request: { id: string }, body: Fields) => operator.call(routes.move, { params: { id: request.id }, body });
+  const move = (operator: Api, request: { id: string }, body: Fields) =>
+    operator.call(routes.move, { params: { id: request.id }, body });
 
-  const detail = async (viewer: Api, { id }: { id: string }) => (await viewer.ok(routes.getRequest, { params: { id } })) as RequestDetail;
+  const detail = async (viewer: Api, { id }: { id: string }) =>
+    (await viewer.ok(routes.getRequest, { params: { id } })) as RequestDetail;
 
-  const events = async (party: Api, { id }: { id: string }) => (await party.ok(routes.listEvents, { params: { id }, query: { limit: 100 } })).items;
+  const events = async (party: Api, { id }: { id: string }) =>
+    (await party.ok(routes.listEvents, { params: { id }, query: { limit: 100 } })).items;
 
   /** Takes an awarded request, as its Vendor sees it, on to `status`. */
-  async function drive(operator: Api, request: RequestDetail, status: "picked_up" | "in_transit" | "delivered") {
+  async function drive(
+    operator: Api,
+    request: RequestDetail,
+    status: "picked_up" | "in_transit" | "delivered",
+  ) {
     const step = (body: Fields) => operator.ok(routes.move, { params: { id: request.id }, body });
     if (request.status === "awarded") await step({ step: "picked_up", code: request.pickup_code });
     if (status !== "picked_up" && request.status !== "in_transit") await step({ step: "in_transit" });
-    if (status === "delivered") await step({ step: "delivered", code: request.delivery_code, proof_photo_path: await upload(operator) });
+    if (status === "delivered")
+      await step({
+        step: "delivered",
+        code: request.delivery_code,
+        proof_photo_path: await upload(operator),
+      });
   }
 
   /** A request that was awarded and has reached `status`. `request` is the Vendor's view, codes included. */
@@ -98,12 +124,17 @@ export function worldAt(url: string, now: () => number = Date.now) {
     status: Exclude<Status, "open" | "expired"> = "awarded",
     given: { vendor?: User; operator?: User; request?: Fields; bid?: Fields } = {},
   ) {
-    const [vendor, operator] = await Promise.all([given.vendor ?? user("vendor"), given.operator ?? user("operator")]);
+    const [vendor, operator] = await Promise.all([
+      given.vendor ?? user("vendor"),
+      given.operator ?? user("operator"),
+    ]);
     const winning = await bid(operator, await post(vendor, given.request), given.bid);
     const awarded = await accept(vendor, winning);
     const params = { id: awarded.id };
-    if (status === "cancelled") await vendor.ok(routes.cancelRequest, { params, body: { reason: "Order withdrawn" } });
-    else if (status === "failed") await operator.ok(routes.move, { params, body: { step: "failed", reason: "Nobody in" } });
+    if (status === "cancelled")
+      await vendor.ok(routes.cancelRequest, { params, body: { reason: "Order withdrawn" } });
+    else if (status === "failed")
+      await operator.ok(routes.move, { params, body: { step: "failed", reason: "Nobody in" } });
     else if (status !== "awarded") await drive(operator, awarded, status);
     return { vendor, operator, bid: winning, request: await detail(vendor, awarded) };
   }
@@ -115,6 +146,16 @@ export function worldAt(url: string, now: () => number = Date.now) {
     anonymous: apiAt(url),
     vendor: (fields?: Fields) => user("vendor", fields),
     operator: (fields?: Fields) => user("operator", fields),
-    requestBody, bidBody, post, bid, accept, upload, move, detail, events, drive, job,
+    requestBody,
+    bidBody,
+    post,
+    bid,
+    accept,
+    upload,
+    move,
+    detail,
+    events,
+    drive,
+    job,
   };
 }

@@ -37,17 +37,24 @@ export function readParams(request: Request): Record<string, string> {
 /** Runs before the schema, which would otherwise describe each fault of a million-item list. */
 function requireModest(value: unknown, depth: number): void {
   if (typeof value !== "object" || value === null) return;
-  if (depth > MAX_DEPTH) throw new Refusal("malformed", `The body is nested more than ${MAX_DEPTH} levels deep.`);
+  if (depth > MAX_DEPTH)
+    throw new Refusal("malformed", `The body is nested more than ${MAX_DEPTH} levels deep.`);
   const members = Array.isArray(value) ? value : Object.values(value);
-  if (members.length > LIMITS.batchRows) throw new Refusal("too_large", `Send at most ${LIMITS.batchRows} items at once.`);
+  if (members.length > LIMITS.batchRows)
+    throw new Refusal("too_large", `Send at most ${LIMITS.batchRows} items at once.`);
   for (const member of members) requireModest(member, depth + 1);
 }
 
 function unreadable(error: unknown, route: Route, limit: number): Refusal {
-  const tooLarge = error instanceof multer.MulterError ? error.code === "LIMIT_FILE_SIZE" : Object(error).status === 413;
+  const tooLarge =
+    error instanceof multer.MulterError ? error.code === "LIMIT_FILE_SIZE" : Object(error).status === 413;
   const size = limit >= 2 ** 20 ? `${limit / 2 ** 20} MB` : `${limit / 1024} kB`;
-  if (tooLarge) return new Refusal("too_large", `${route.upload ? "The file" : "The body"} can be at most ${size}.`);
-  return new Refusal("malformed", route.upload ? "Send one multipart file named “file”." : "The body is not a JSON object.");
+  if (tooLarge)
+    return new Refusal("too_large", `${route.upload ? "The file" : "The body"} can be at most ${size}.`);
+  return new Refusal(
+    "malformed",
+    route.upload ? "Send one multipart file named “file”." : "The body is not a JSON object.",
+  );
 }
 
 /** Reads the JSON or the upload of a call that has been let in. */
@@ -83,6 +90,10 @@ export function readClockError(request: Request, now: number): number {
   const stated = request.get("x-device-time");
   if (!stated) return 0;
   const deviceTime = /^\d{4}-.+(Z|[+-]\d\d:\d\d)$/.test(stated) ? Date.parse(stated) : NaN;
-  if (!isPlausibleTime(deviceTime)) throw new Refusal("malformed", "X-Device-Time must be an ISO 8601 time from 2000 to 2199. Check the device's clock.");
+  if (!isPlausibleTime(deviceTime))
+    throw new Refusal(
+      "malformed",
+      "X-Device-Time must be an ISO 8601 time from 2000 to 2199. Check the device's clock.",
+    );
   return now - deviceTime;
 }

@@ -16,10 +16,19 @@ export function observe(logger: Logger, clock: Clock): RequestHandler {
   return (request, response, next) => {
     const started = performance.now();
     const request_id = randomUUID();
-    response.setHeader(REQUEST_ID, request_id).setHeader(SERVER_TIME_HEADER, iso(clock())).setHeader("cache-control", "no-store");
+    response
+      .setHeader(REQUEST_ID, request_id)
+      .setHeader(SERVER_TIME_HEADER, iso(clock()))
+      .setHeader("cache-control", "no-store");
     response.on("finish", () => {
       const route: unknown = request.route?.path;
-      logger.info({ request_id, method: request.method, route, status: response.statusCode, ms: Math.round(performance.now() - started) });
+      logger.info({
+        request_id,
+        method: request.method,
+        route,
+        status: response.statusCode,
+        ms: Math.round(performance.now() - started),
+      });
     });
     next();
   };
@@ -27,14 +36,28 @@ export function observe(logger: Logger, clock: Clock): RequestHandler {
 
 /** An error's kind and place. Its message is left out, since it may quote the data that caused it. */
 export function describeFault(error: unknown): object {
-  const { name, code, constraint, stack = "" } = Object(rootCause(error)) as Record<string, string | undefined>;
-  return { name, code, constraint, stack: stack.split("\n").filter((line) => /^\s+at /.test(line)).join("\n") };
+  const {
+    name,
+    code,
+    constraint,
+    stack = "",
+  } = Object(rootCause(error)) as Record<string, string | undefined>;
+  return {
+    name,
+    code,
+    constraint,
+    stack: stack
+      .split("\n")
+      .filter((line) => /^\s+at /.test(line))
+      .join("\n"),
+  };
 }
 
 export function answerErrors(logger: Logger): ErrorRequestHandler {
   function refusalFor(error: unknown, request_id: unknown): Refusal {
     if (error instanceof Refusal) return error;
-    if (error instanceof URIError || Object(error).expose) return new Refusal("malformed", "That call could not be read.");
+    if (error instanceof URIError || Object(error).expose)
+      return new Refusal("malformed", "That call could not be read.");
     logger.error({ request_id, fault: describeFault(error) });
     return isOutage(error)
       ? new Refusal("unavailable", "The service is unavailable for a moment. Try again shortly.")

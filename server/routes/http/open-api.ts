@@ -6,7 +6,10 @@ import { successStatus, type Route } from "@shared/contract/route";
 
 const JSON_TYPE = "application/json";
 const FILE = z.string().meta({ format: "binary" });
-const WRITE_HEADERS = z.object({ "Idempotency-Key": z.string().optional(), "X-Device-Time": z.iso.datetime().optional() });
+const WRITE_HEADERS = z.object({
+  "Idempotency-Key": z.string().optional(),
+  "X-Device-Time": z.iso.datetime().optional(),
+});
 const FAILURE = z.object({ error: ErrorBody }).meta({ id: "Failure" });
 
 function describe(operationId: string, route: Route): RouteConfig {
@@ -27,7 +30,10 @@ function describe(operationId: string, route: Route): RouteConfig {
       body: body && { content: { [route.upload ? "multipart/form-data" : JSON_TYPE]: { schema: body } } },
     },
     responses: {
-      [successStatus(route)]: { description: "Success", content: answer ? { [route.produces ?? JSON_TYPE]: { schema: answer } } : undefined },
+      [successStatus(route)]: {
+        description: "Success",
+        content: answer ? { [route.produces ?? JSON_TYPE]: { schema: answer } } : undefined,
+      },
       default: { description: "Failure", content: { [JSON_TYPE]: { schema: FAILURE } } },
     },
   };
@@ -35,8 +41,18 @@ function describe(operationId: string, route: Route): RouteConfig {
 
 export function openApiDocument(): Record<string, unknown> {
   const generator = new OpenApiGeneratorV31([
-    { type: "component", componentType: "securitySchemes", name: "session", component: { type: "http", scheme: "bearer" } },
-    ...Object.entries<Route>(routes).map(([name, route]) => ({ type: "route" as const, route: describe(name, route) })),
+    {
+      type: "component",
+      componentType: "securitySchemes",
+      name: "session",
+      component: { type: "http", scheme: "bearer" },
+    },
+    ...Object.entries<Route>(routes).map(([name, route]) => ({
+      type: "route" as const,
+      route: describe(name, route),
+    })),
   ]);
-  return { ...generator.generateDocument({ openapi: "3.1.0", info: { title: "Courier Marketplace", version: "1" } }) };
+  return {
+    ...generator.generateDocument({ openapi: "3.1.0", info: { title: "Courier Marketplace", version: "1" } }),
+  };
 }

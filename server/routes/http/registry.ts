@@ -51,7 +51,10 @@ async function admit(context: Context, { access }: Route, request: Request): Pro
 }
 
 function fingerprintOf(route: Route, params: unknown, body: unknown, file?: Buffer): string {
-  return createHash("sha256").update(JSON.stringify([route.method, route.path, params, body])).update(file ?? "").digest("base64url");
+  return createHash("sha256")
+    .update(JSON.stringify([route.method, route.path, params, body]))
+    .update(file ?? "")
+    .digest("base64url");
 }
 
 /** Binds handlers to the contract's routes, so that none can skip the access rule or the validation. */
@@ -72,12 +75,26 @@ export function createRegistry(router: Router, context: Context, throttle: Throt
 
       function write<Ids extends string[]>(act: Write<Ids>): Promise<Ids> {
         const key = readIdempotencyKey(request);
-        const attempt = caller && key ? { account_id: caller.accountId, key, fingerprint: fingerprintOf(route, params, body, file) } : null;
+        const attempt =
+          caller && key
+            ? { account_id: caller.accountId, key, fingerprint: fingerprintOf(route, params, body, file) }
+            : null;
         return writeOnce(context, attempt, act);
       }
 
       const clockError = (): number => readClockError(request, arrived);
-      const call = { caller, viewer: caller?.viewer, params, query, body, file, clockError, write, request, response };
+      const call = {
+        caller,
+        viewer: caller?.viewer,
+        params,
+        query,
+        body,
+        file,
+        clockError,
+        write,
+        request,
+        response,
+      };
       const output = await handler(call as Call<R>);
       if (route.output) sendJson(response, status, output);
       else if (!route.produces) response.writeHead(status).end();

@@ -34,7 +34,10 @@ export function webApp(directory: string): RequestHandler {
     orderPreference: ["br"],
     serveStatic: {
       setHeaders: (response, path) =>
-        response.setHeader("cache-control", HASHED_NAME.test(path) ? "public, max-age=31536000, immutable" : "no-cache"),
+        response.setHeader(
+          "cache-control",
+          HASHED_NAME.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
+        ),
     },
   });
   return (request, response, next) => {
