@@ -5,6 +5,7 @@ export const keys = {
   everyRequest: ["request"] as const,
   /** Every list and figure. */
   lists: ["lists"] as const,
+  addressBook: ["address book"] as const,
   alerts: ["alerts"] as const,
   profile: ["profile"] as const,
 };

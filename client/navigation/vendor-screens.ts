@@ -1,3 +1,6 @@
+import { EditRequestScreen } from "@/screens/vendor/EditRequestScreen";
+import { PostScreen } from "@/screens/vendor/PostScreen";
+import { RequestsScreen } from "@/screens/vendor/RequestsScreen";
 import { TrackingScreen } from "@/screens/vendor/TrackingScreen";
 import { VendorRequestScreen } from "@/screens/vendor/VendorRequestScreen";
 import { COMMON_SCREENS } from "./common-screens";
@@ -5,15 +8,15 @@ import type { ScreenMap } from "./screen-map";
 
 export const VENDOR_SCREENS: ScreenMap = {
   tabs: [
-    // { name: "Requests", path: "requests", title: "Requests", icon: "list", component: RequestsScreen },
-    // { name: "Post", path: "post", title: "Post a request", label: "Post", icon: "plus-circle", component: PostScreen },
+    { name: "Requests", path: "requests", title: "Requests", icon: "list", component: RequestsScreen },
+    { name: "Post", path: "post", title: "Post a request", label: "Post", icon: "plus-circle", component: PostScreen },
     ...COMMON_SCREENS.tabs,
   ],
   stack: [
     { name: "VendorRequest", path: "requests/:id", title: "Request", component: VendorRequestScreen },
     { name: "Tracking", path: "requests/:id/tracking", title: "Tracking", component: TrackingScreen },
 
-    // { name: "EditRequest", path: "requests/:id/edit", title: "Edit request", component: EditRequestScreen },
+    { name: "EditRequest", path: "requests/:id/edit", title: "Edit request", component: EditRequestScreen },
 
     // { name: "Import", path: "import", title: "Import requests", component: ImportScreen },
     ...COMMON_SCREENS.stack,

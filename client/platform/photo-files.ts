@@ -45,3 +45,8 @@ export async function forgetPhoto(id: string): Promise<void> {
   const file = fileOf(id);
   if (file.exists) file.delete();
 }
+
+export async function forgetAllPhotos(): Promise<void> {
+  const photos = folder();
+  if (photos.exists) photos.delete();
+}

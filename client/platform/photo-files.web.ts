@@ -1,5 +1,5 @@
 import type { ImagePickerAsset } from "expo-image-picker";
-import { del, get, set } from "idb-keyval";
+import { clear, del, get, set } from "idb-keyval";
 import { JPEG_QUALITY, shrunkSize } from "@/domain/photo-size";
 import type { OpenedPhoto } from "./photo-files";
 import { randomUUID } from "./random";
@@ -41,4 +41,8 @@ export async function photoPart(id: string): Promise<Blob | null> {
 
 export function forgetPhoto(id: string): Promise<void> {
   return del(id);
+}
+
+export function forgetAllPhotos(): Promise<void> {
+  return clear();
 }

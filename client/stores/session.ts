@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import type { Profile } from "@shared/contract/account";
+import { forgetAllPhotos } from "@/platform/photo-files";
 import { tokenVault } from "@/platform/token-vault";
 import { PREFERENCES_KEY, usePreferences } from "./preferences";
 
@@ -59,6 +60,7 @@ export function onSignOut(cleanup: () => unknown): void {
 
 async function forgetAccount(): Promise<void> {
   await Promise.allSettled([...cleanups].map(async (cleanup) => cleanup()));
+  await forgetAllPhotos().catch(() => undefined);
   const stored = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(stored.filter((key) => key !== PREFERENCES_KEY));
 }

@@ -5,6 +5,7 @@ import { jobRoutes } from "./jobs";
 import { metricRoutes } from "./metrics";
 import { notificationRoutes } from "./notifications";
 import { photoRoutes } from "./photos";
+import { postingRoutes } from "./posting";
 import { requestRoutes } from "./requests";
 import { serviceRoutes } from "./service";
 
@@ -14,6 +15,7 @@ export const routes = {
   ...geoRoutes,
   ...photoRoutes,
   ...requestRoutes,
+  ...postingRoutes,
   ...bidRoutes,
   ...jobRoutes,
   ...metricRoutes,

@@ -27,7 +27,8 @@ export function townRadiusMetres(population: number): number {
   return 150 + 7 * Math.sqrt(population);
 }
 
-export type End = "pickup" | "dropoff";
+export const ENDS = ["pickup", "dropoff"] as const;
+export type End = (typeof ENDS)[number];
 export type Pins = Record<`${End}_${"lat" | "lng"}`, number>;
 
 export function pinOf(request: Pins, end: End): Point {

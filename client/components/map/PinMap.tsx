@@ -3,12 +3,11 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from "
 import { StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from "react-native-maps";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
-import type { Point } from "@shared/rules/distance";
+import { ENDS, type Point } from "@shared/rules/distance";
 import { radius } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { Notice } from "../Notice";
 import {
-  ENDS,
   LIVE_SIZE,
   MARKER_NAMES,
   PIN,

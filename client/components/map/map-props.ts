@@ -12,8 +12,6 @@ export interface PinMapProps {
   onPin?: (point: Point, onStreets: boolean) => void;
 }
 
-export const ENDS = ["pickup", "dropoff"] as const;
-
 export const MARKER_NAMES = { pickup: "Pickup pin", dropoff: "Drop-off pin", live: "Courier" } as const;
 
 export const PIN = {

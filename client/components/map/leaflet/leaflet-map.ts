@@ -1,8 +1,8 @@
 import * as L from "leaflet";
 import "leaflet/dist/leaflet.css";
-import type { Point } from "@shared/rules/distance";
+import { ENDS, type Point } from "@shared/rules/distance";
 import type { Theme } from "@/constants/theme";
-import { ENDS, MARKER_NAMES, PIN, pointsInView, roundPin, STREET_ZOOM, type PinMapProps } from "../map-props";
+import { MARKER_NAMES, PIN, pointsInView, roundPin, STREET_ZOOM, type PinMapProps } from "../map-props";
 import { liveIcon, pinIcon } from "./icons";
 import { addOutlines } from "./outlines";
 import { addTowns, type FetchTowns } from "./towns";

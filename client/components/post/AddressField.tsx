@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from "react";
+import { useController, useWatch } from "react-hook-form";
+import type { KnownPlace } from "@shared/contract/posting";
+import type { End } from "@shared/rules/distance";
+import { Icon } from "@/components";
+import { isRecipient, matchingPlaces } from "@/domain/address-book";
+import { foundPin, knownPin, pinFor, type AddressPin } from "@/domain/address-pin";
+import { END_WORDS } from "@/domain/request-form";
+import { usePlaces } from "@/hooks/usePlaces";
+import type { Wizard } from "@/hooks/useWizard";
+import { onReturn } from "./on-return";
+import { SuggestField, type Suggestion } from "./SuggestField";
+
+const MOST_SUGGESTIONS = 5;
+
+interface Props {
+  wizard: Wizard;
+  end: End;
+  /** Where this end has been before, last used first. */
+  known: readonly KnownPlace[];
+  onFocus: () => void;
+  onDone: () => void;
+}
+
+/** One end's address, which suggests the Vendor's own earlier places first, and then towns. */
+export function AddressField({ wizard, end, known, onFocus, onDone }: Props): ReactElement {
+  const { control } = wizard.form;
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: `${end}_address` });
+  const pin = pinFor(value, useWatch({ control, name: `${end}_pin` }));
+  const [focused, setFocused] = useState(false);
+  const searching = focused && !pin && value.trim() !== "";
+  const towns = usePlaces(searching ? value : "").data ?? [];
+
+  const settle = (chosen: AddressPin): void => wizard.fill({ [`${end}_pin`]: chosen, [`${end}_address`]: chosen.address });
+
+  const suggestions: Suggestion[] = [
+    ...matchingPlaces(known, value).map((place): Suggestion => ({
+      icon: "clock",
+      title: place.address,
+      detail: isRecipient(place) ? place.name : "Used before",
+      choose: () => {
+        settle(knownPin(place));
+        if (isRecipient(place)) wizard.fill({ recipient_name: place.name, recipient_phone: place.phone });
+      },
+    })),
+    ...(searching ? towns : []).map((place): Suggestion => ({
+      icon: "map-pin",
+      title: place.address,
+      detail: [...new Set([place.area, place.region, place.country])].filter(Boolean).join(", "),
+      choose: () => settle(foundPin(place)),
+    })),
+  ];
+
+  return (
+    <SuggestField
+      ref={ref}
+      label={END_WORDS[end]}
+      aria-label={`${END_WORDS[end]} address`}
+      placeholder={end === "pickup" ? "Street and town" : "Street and town, or a recipient"}
+      value={value}
+      error={fieldState.error?.message}
+      suggestions={suggestions.slice(0, MOST_SUGGESTIONS)}
+      right={<Icon name={pin ? "check-circle" : "search"} size={18} color={pin?.kind === "door" ? "accent" : "muted"} />}
+      onChangeText={onChange}
+      onFocus={() => {
+        setFocused(true);
+        onFocus();
+      }}
+      onBlur={() => {
+        setFocused(false);
+        wizard.locate(end);
+      }}
+      {...onReturn(onDone)}
+    />
+  );
+}

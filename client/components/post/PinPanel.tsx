@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from "react";
+import { ENDS, type End, type Point } from "@shared/rules/distance";
+import { Button, Chips, Notice, Row, Text } from "@/components";
+import { PinMap } from "@/components/map/PinMap";
+import type { AddressPin } from "@/domain/address-pin";
+import { END_WORDS, formMetres, standingPin } from "@/domain/request-form";
+import { useFormat } from "@/hooks/useFormat";
+import { useFormValues, type Wizard } from "@/hooks/useWizard";
+import { currentPosition, locationSettings } from "@/platform/location";
+import { askForLocation } from "@/stores/location-access";
+import { PastePinDialog } from "./PastePinDialog";
+
+/** A fix that may be further out than this, as a desktop's often is, is not the door. */
+const DOOR_ACCURACY_METRES = 100;
+
+const END_OPTIONS = ENDS.map((end, index) => ({ value: end, label: `${"AB"[index]} · ${END_WORDS[end]} pin` }));
+
+interface Props {
+  wizard: Wizard;
+  /** The end whose pin is being set. */
+  end: End;
+  onEnd: (end: End) => void;
+}
+
+function PinAdvice({ pin }: { pin: AddressPin }): ReactElement {
+  if (pin.kind === "door") {
+    return (
+      <Notice tone="success" icon="map-pin">
+        This pin is exact, and the courier will be guided to it.
+      </Notice>
+    );
+  }
+  return (
+    <Notice tone="warning" icon="map-pin">
+      {pin.kind === "centre"
+        ? `This pin is on the centre of ${pin.town}. Drag it to the door, or paste coordinates.`
+        : "This pin is approximate, so the courier will go by the address. Paste coordinates to make it exact."}
+    </Notice>
+  );
+}
+
+/** The map, and every way to put a pin on a door. */
+export function PinPanel({ wizard, end, onEnd }: Props): ReactElement {
+  const format = useFormat();
+  const values = useFormValues(wizard);
+  const pin = standingPin(values, end);
+  const metres = formMetres(values);
+  const [pasting, setPasting] = useState(false);
+  const [finding, setFinding] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  const place = ({ lat, lng }: Point, exact: boolean): void => {
+    setFailure(null);
+    const address = wizard.form.getValues(`${end}_address`).trim();
+    const placed: AddressPin = { address, lat, lng, kind: exact ? "door" : "guess", townOnly: pin?.townOnly };
+    wizard.fill({ [`${end}_pin`]: placed });
+  };
+
+  const placeHere = async (): Promise<void> => {
+    if ((await askForLocation()) !== "granted") return setFailure(locationSettings.directions);
+    const fix = await currentPosition();
+    if (fix) place(fix, (fix.accuracy_m ?? 0) <= DOOR_ACCURACY_METRES);
+    else setFailure("This device cannot tell where it is. Paste coordinates instead.");
+  };
+
+  return (
+    <>
+      <Chips label="Pin to set" options={END_OPTIONS} value={end} onChange={onEnd} />
+      <PinMap
+        pickup={standingPin(values, "pickup")}
+        dropoff={standingPin(values, "dropoff")}
+        height={180}
+        editing={end}
+        onPin={place}
+      />
+      {failure ? <Notice tone="danger">{failure}</Notice> : pin && <PinAdvice pin={pin} />}
+      <Row>
+        <Button
+          title="My position"
+          icon="crosshair"
+          variant="outline"
+          small
+          grow
+          loading={finding}
+          onPress={() => {
+            setFinding(true);
+            void placeHere().finally(() => setFinding(false));
+          }}
+        />
+        <Button title="Paste a pin" icon="clipboard" variant="outline" small grow onPress={() => setPasting(true)} />
+      </Row>
+      {metres !== null && (
+        <Text variant="small" color="muted">
+          {`About ${format.distance(metres)} in a straight line`}
+        </Text>
+      )}
+      {pasting && (
+        <PastePinDialog end={end} near={pin} onPin={(point) => place(point, true)} onClose={() => setPasting(false)} />
+      )}
+    </>
+  );
+}

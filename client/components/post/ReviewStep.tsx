@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from "react";
+import { ENDS, type End } from "@shared/rules/distance";
+import { Button, DetailTable, Notice, Row, Stack, Text } from "@/components";
+import { Photo } from "@/components/Photo";
+import { useProfile } from "@/contexts/SessionContext";
+import { capitalize } from "@/domain/format";
+import { END_WORDS, formMetres, readingsOf, standingPin, STEP, WIZARD_STEPS } from "@/domain/request-form";
+import { SIZE_WORDS } from "@/domain/status";
+import { useFormat } from "@/hooks/useFormat";
+import { useOnline } from "@/hooks/useOnline";
+import { useFormValues, type Wizard } from "@/hooks/useWizard";
+import { UploadStatus } from "./UploadStatus";
+
+interface Props {
+  wizard: Wizard;
+  /** Nothing can be changed just now. */
+  locked?: boolean;
+}
+
+function Section({ wizard, locked, step, children }: Props & { step: number; children: ReactNode }): ReactElement {
+  const name = WIZARD_STEPS[step]?.name;
+  return (
+    <Stack gap="none">
+      <Row between>
+        <Text variant="label" role="heading">
+          {name}
+        </Text>
+        <Button title="Change" label={`Change: ${name}`} variant="plain" small disabled={locked} onPress={() => wizard.goTo(step)} />
+      </Row>
+      <Stack gap="sm">{children}</Stack>
+    </Stack>
+  );
+}
+
+export function ReviewStep(props: Props): ReactElement {
+  const { wizard } = props;
+  const format = useFormat();
+  const online = useOnline();
+  const values = useFormValues(wizard);
+  const { recipient_phone, weight_kg, budget } = readingsOf(values, wizard.currency, useProfile().country);
+  const metres = formMetres(values);
+  const when = (time: string): string => time && capitalize(format.dayTime(time));
+  const where = (end: End): string => {
+    const pin = standingPin(values, end);
+    const doubt = !pin ? "Not looked up yet" : pin.kind === "centre" ? `Approximate: the centre of ${pin.town}` : "Approximate pin";
+    return `${values[`${end}_address`].trim()}${pin?.kind === "door" ? "" : `\n${doubt}`}`;
+  };
+
+  return (
+    <>
+      {online ? (
+        <Notice icon="eye" title="What bidders will see:">
+          all of this and your business name, but not the recipient&apos;s phone. Only the courier you accept gets that.
+        </Notice>
+      ) : (
+        <Notice tone="warning" icon="wifi-off">
+          This can be sent once you are back online. What you typed is kept.
+        </Notice>
+      )}
+      <Section {...props} step={STEP.route}>
+        <DetailTable
+          rows={[
+            ...ENDS.map((end) => ({ label: END_WORDS[end], value: where(end) })),
+            { label: "Distance", value: metres !== null && format.distance(metres) },
+            { label: "Recipient", value: values.recipient_name.trim() },
+            { label: "Phone", value: recipient_phone.value },
+          ]}
+        />
+      </Section>
+      <Section {...props} step={STEP.parcel}>
+        <DetailTable
+          rows={[
+            { label: "Description", value: values.description.trim() },
+            { label: "Size", value: values.size && `${SIZE_WORDS[values.size].label} (${values.size})` },
+            { label: "Weight", value: weight_kg.value && `${weight_kg.value.toLocaleString()} kg` },
+          ]}
+        />
+        <Photo label="Photo of the parcel" kept={values.photo_id} path={values.photo_path} height={140} />
+        <UploadStatus upload={wizard.upload} />
+      </Section>
+      <Section {...props} step={STEP.time}>
+        <DetailTable
+          rows={[
+            { label: "Pickup from", value: when(values.pickup_from) },
+            { label: "Deliver by", value: when(values.deliver_by) },
+            { label: "Bidding closes", value: when(values.bidding_closes_at || values.pickup_from) },
+            { label: "Budget", value: budget.value ? format.money(budget.value, wizard.currency) : "None" },
+          ]}
+        />
+      </Section>
+    </>
+  );
+}
