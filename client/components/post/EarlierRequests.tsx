@@ -7,7 +7,7 @@ import { RequestCard } from "@/components/request/RequestCard";
 import { api } from "@/lib/api";
 import { keys } from "@/lib/query-keys";
 
-const LAST_TEN = { order: "newest", limit: 10 } as const;
+const LAST_TEN = { q: undefined, order: "newest", limit: 10 } as const;
 
 interface Props {
   onChoose: (request: DeliveryRequest) => void;
@@ -38,7 +38,12 @@ export function EarlierRequests({ onChoose }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button title="Start from an earlier request" icon="rotate-ccw" variant="dashed" onPress={() => setOpen(true)} />
+      <Button
+        title="Start from an earlier request"
+        icon="rotate-ccw"
+        variant="dashed"
+        onPress={() => setOpen(true)}
+      />
       <Sheet visible={open} title="Your last requests" onClose={() => setOpen(false)}>
         <LastRequests
           onChoose={(request) => {
