@@ -10,7 +10,7 @@ type Job = Pick<JobRow, "status" | "deliver_by" | "ended_at">;
 export function timingWords({ status, deliver_by, ended_at }: Job): string | null {
   if (status !== "delivered" || !ended_at) return null;
   const late = lateBy({ deliver_by, ended_at });
-  if (late <= 0 && late > -MINUTE) return "Right on time";
+  if (late <= 0 && late > -MINUTE) return "just in time";
   return `${formatDuration(Math.max(SECOND, Math.abs(late)))} ${late > 0 ? "late" : "early"}`;
 }
 
