@@ -5,6 +5,7 @@ import type { RouteKit } from "./http/registry";
 import { jobRoutes } from "./jobs";
 import { notificationRoutes } from "./notifications";
 import { photoRoutes } from "./photos";
+import { postingAidRoutes } from "./posting-aids";
 import { requestRoutes } from "./requests";
 import { serviceRoutes } from "./service";
 
@@ -15,6 +16,7 @@ export const ROUTE_MODULES: ((kit: RouteKit) => void)[] = [
   jobRoutes,
   notificationRoutes,
   geoRoutes,
+  postingAidRoutes,
   photoRoutes,
   accountRoutes,
   serviceRoutes,

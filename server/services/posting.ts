@@ -2,7 +2,7 @@ import { randomInt } from "node:crypto";
 import { v7 as newId } from "uuid";
 import type { routes } from "@shared/contract";
 import type { Parsed } from "@shared/contract/route";
-import { pinOf } from "@shared/rules/distance";
+import { ENDS, pinOf } from "@shared/rules/distance";
 import { allows, needsReason, statusAt } from "@shared/rules/lifecycle";
 import type { Problems } from "@shared/rules/problems";
 import {
@@ -30,8 +30,6 @@ import { PHOTO_NOT_FOUND } from "./photos";
 import { requireLive } from "./profiles";
 import { advance, lockAsParty, log, notOpen, requireOpen } from "./transitions";
 import type { Work } from "./work";
-
-const ENDS = ["pickup", "dropoff"] as const;
 
 // No I, L, O or U, which are misheard. A digit and then a letter keep spreadsheets from seeing a date.
 const DIGITS = "23456789";
