@@ -8,7 +8,7 @@ import { packagePath } from "./paths";
  * Node 20 does not pass tsx on to threads, so from source each one loads it again.
  */
 export function startWorker(module: `${string}-worker`, options: WorkerOptions): Worker {
-  if (!import.meta.url.endsWith(".ts"))
+  if (!new URL(import.meta.url).pathname.endsWith(".ts"))
     return new Worker(packagePath(`dist/${basename(module)}.mjs`), options);
   const files = [createRequire(import.meta.url).resolve("tsx/cjs"), packagePath(`server/${module}.ts`)];
   return new Worker(`${JSON.stringify(files)}.forEach((file) => require(file))`, {
