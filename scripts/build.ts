@@ -3,6 +3,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from "node
 import { packagePath } from "../server/paths";
 import { buildServer } from "./build/server";
 import { buildWeb } from "./build/web";
+import { ensureEmptyCluster } from "./empty-cluster";
 import { ensureGazetteer } from "./gazetteer/ensure";
 import { filesIn } from "./run";
 
@@ -33,6 +34,7 @@ function fingerprint(sources: string[]): string {
 async function main(only: string[]): Promise<void> {
   mkdirSync(packagePath("dist"), { recursive: true });
   await ensureGazetteer();
+  await ensureEmptyCluster();
   for (const [name, { doing, output, sources, build }] of Object.entries(PARTS)) {
     if (only.length > 0 && !only.includes(name)) continue;
     const stamp = packagePath(`dist/.${name}-sources`);
