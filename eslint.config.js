@@ -30,7 +30,10 @@ module.exports = defineConfig([
   expo,
   prettier,
   {
-    settings: { "import/resolver": { typescript: { project: "./tsconfig.json" } } },
+    settings: {
+      "import/ignore": ["node_modules"],
+      "import/resolver": { typescript: { project: "./tsconfig.json" } },
+    },
     rules: {
       // tsc answers these, and far faster.
       "import/namespace": "off",
