@@ -17,7 +17,7 @@ interface Read<Data> {
 
 export function requestQuery(id: string): Read<RequestView> {
   return {
-    queryKey: [...keys.request(id), "detail"],
+    queryKey: keys.detail(id),
     queryFn: ({ signal }) => api(routes.getRequest, { params: { id }, signal }),
   };
 }

@@ -2,6 +2,7 @@
 export const keys = {
   /** Everything about one request: its detail, bids, log and position. */
   request: (id: string) => ["request", id] as const,
+  detail: (id: string) => ["request", id, "detail"] as const,
   everyRequest: ["request"] as const,
   /** Every list and figure. */
   lists: ["lists"] as const,

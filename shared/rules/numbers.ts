@@ -3,7 +3,7 @@ import type { Reading } from "./problems";
 export type DecimalMark = "." | ",";
 
 /** Arabic, Persian and full-width digits and marks become ASCII. */
-function toAsciiDigits(typed: string): string {
+export function toAsciiDigits(typed: string): string {
   return typed
     .normalize("NFKC")
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))

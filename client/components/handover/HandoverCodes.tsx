@@ -4,7 +4,6 @@ import { routes } from "@shared/contract";
 import type { CodeState, RequestDetail } from "@shared/contract/views";
 import { HANDOVERS, isActive, type Handover } from "@shared/rules/lifecycle";
 import { LIMITS } from "@shared/rules/limits";
-import { SECOND } from "@shared/rules/time";
 import {
   Button,
   Card,
@@ -20,15 +19,16 @@ import {
 } from "@/components";
 import { spacing } from "@/constants/theme";
 import { capitalize, plural } from "@/domain/format";
-import { countdown, triesAt } from "@/domain/handover";
+import { triesLeft } from "@/domain/handover";
+import { useClock } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
-import { useNow } from "@/hooks/useNow";
 import { useOnline } from "@/hooks/useOnline";
 import { useToast } from "@/hooks/useToast";
 import { useWrite } from "@/hooks/useWrite";
 import { copyText, shareText } from "@/platform/share";
 import { CodeDigits } from "./CodeDigits";
 import { CodeQr } from "./CodeQr";
+import { Countdown } from "./Countdown";
 
 const ADVICE: Record<Handover, { vendor: string; holder: string }> = {
   pickup: {
@@ -47,15 +47,11 @@ interface CodeProps {
 }
 
 function WrongTries({ state }: { state: CodeState }): ReactElement | null {
-  const { left, lockedFor } = triesAt(state, useNow(SECOND));
-  if (lockedFor > 0) {
+  const left = useClock((now) => triesLeft(state, now));
+  if (left === 0 && state.locked_until) {
     return (
       <Notice tone="warning" icon="lock" title={`Locked after ${LIMITS.codeTries} wrong tries.`}>
-        The courier can try again in{" "}
-        <Text variant="small" tone="warning" role="timer">
-          {countdown(lockedFor)}
-        </Text>
-        .
+        The courier can try again in <Countdown until={state.locked_until} tone="warning" />.
       </Notice>
     );
   }

@@ -1,0 +1,60 @@
+import { useState, type ReactElement } from "react";
+import { Button, Card, ErrorNotice, Row, Text } from "@/components";
+import { Photo } from "@/components/Photo";
+import type { JobRun } from "@/hooks/useJobRun";
+import { pickPhoto, type PhotoSource } from "@/platform/photos";
+import { StepCard } from "./StepCard";
+
+function PhotoButtons({ job, again }: { job: JobRun; again?: boolean }): ReactElement {
+  const [busy, setBusy] = useState<PhotoSource | null>(null);
+  const [error, setError] = useState<Error | null>(null);
+  const pick = (source: PhotoSource): void => {
+    setBusy(source);
+    setError(null);
+    pickPhoto(source)
+      .then((photo) => (photo ? job.setPhoto(photo) : false))
+      .catch(setError)
+      .finally(() => setBusy(null));
+  };
+  const camera = { icon: "camera", loading: busy === "camera", onPress: () => pick("camera") } as const;
+  const library = { loading: busy === "library", onPress: () => pick("library") };
+  return (
+    <>
+      <ErrorNotice error={error} />
+      {again ? (
+        <Row wrap>
+          <Button title="Retake" variant="outline" small {...camera} />
+          <Button title="Choose another" variant="plain" small {...library} />
+        </Row>
+      ) : (
+        <>
+          <Button title="Take proof photo" {...camera} />
+          <Button title="Choose an existing photo" variant="plain" small {...library} />
+        </>
+      )}
+    </>
+  );
+}
+
+/** The photo comes before the code, so that the code is the last thing that the recipient waits for. */
+export function ProofStep({ job }: { job: JobRun }): ReactElement {
+  return (
+    <StepCard title="At the drop-off?" hint="Photograph the parcel where you hand it over. The delivery code comes next.">
+      <PhotoButtons job={job} />
+    </StepCard>
+  );
+}
+
+export function ProofCard({ job, editable }: { job: JobRun; editable: boolean }): ReactElement | null {
+  const { proof, request } = job;
+  if (!proof && !request.proof_photo_path) return null;
+  return (
+    <Card>
+      <Text variant="label" role="heading">
+        Proof photo
+      </Text>
+      <Photo label="Proof photo" kept={proof?.photo} path={request.proof_photo_path} height={140} />
+      {editable && <PhotoButtons job={job} again />}
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { Linking, Platform } from "react-native";
+
+/** Hands an address, or "lat,lng", to the device's own maps. */
+export function openDirections(destination: string): Promise<void> {
+  const to = encodeURIComponent(destination);
+  return Linking.openURL(
+    Platform.select({
+      ios: `https://maps.apple.com/?daddr=${to}`,
+      default: `https://www.google.com/maps/dir/?api=1&destination=${to}`,
+    }),
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from "react";
+import { isDetail, type RequestDetail } from "@shared/contract/views";
+import { allows, isActive } from "@shared/rules/lifecycle";
+import { Button, EmptyState, ErrorNotice, HeaderOptions, QueryView, Screen } from "@/components";
+import { JobOutcome } from "@/components/handover/JobOutcome";
+import { LocationDenied, SharingStatus } from "@/components/handover/LocationSharing";
+import { NextStep } from "@/components/handover/NextStep";
+import { ProofCard } from "@/components/handover/ProofStep";
+import { QueueNotices } from "@/components/handover/QueueNotices";
+import { ReportProblem } from "@/components/handover/ReportProblem";
+import { StopCard } from "@/components/handover/StopCard";
+import { RequestCard } from "@/components/request/RequestCard";
+import { Timeline } from "@/components/request/Timeline";
+import { Photo } from "@/components/Photo";
+import { pillOf, waitingSteps } from "@/domain/jobs";
+import { useAppNavigation, useParams } from "@/hooks/useAppNavigation";
+import { useJobRun } from "@/hooks/useJobRun";
+import { useLiveRequest } from "@/hooks/useLiveRequest";
+import { useRequest } from "@/hooks/useRequest";
+import { useLocationAccess } from "@/stores/location-access";
+
+function Run({ saved }: { saved: RequestDetail }): ReactElement {
+  const job = useJobRun(saved);
+  const access = useLocationAccess();
+  const [reporting, setReporting] = useState(false);
+  const { request } = job;
+  const active = isActive(request.status);
+  const collecting = request.status === "awarded";
+  const footer = allows("failed", "operator", request) && (
+    <Button title="Report problem" variant="outline" grow disabled={Boolean(job.checking)} onPress={() => setReporting(true)} />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <HeaderOptions title={`Job ${request.reference}`} />
+      <ErrorNotice error={job.error} />
+      <QueueNotices job={job} />
+      {active ? (
+        <>
+          <StopCard request={request} end={collecting ? "pickup" : "dropoff"} />
+          {collecting && access === "denied" && <LocationDenied consequence="You will need it to start the trip." />}
+          <NextStep job={job} />
+          {request.status === "in_transit" && <SharingStatus />}
+        </>
+      ) : (
+        <JobOutcome job={job} />
+      )}
+      <ProofCard job={job} editable={active && !job.checking} />
+      <RequestCard request={request} pill={pillOf(job)} />
+      <Photo label="Photo of the parcel" path={request.photo_path} height={140} />
+      {active && <StopCard request={request} end={collecting ? "dropoff" : "pickup"} />}
+      <Timeline requestId={request.id} waiting={waitingSteps(job.pending)} />
+      <ReportProblem job={job} visible={reporting && active} onClose={() => setReporting(false)} />
+    </Screen>
+  );
+}
+
+export function JobRunScreen(): ReactElement {
+  const { id } = useParams<"JobRun">();
+  const navigation = useAppNavigation();
+  useLiveRequest(id);
+  return (
+    <QueryView query={useRequest(id)}>
+      {(view) =>
+        isDetail(view) && view.handover ? (
+          <Run key={id} saved={view} />
+        ) : (
+          <Screen>
+            <EmptyState
+              icon="truck"
+              title="This is not one of your jobs"
+              hint="A request becomes a job when your bid is accepted."
+              action={<Button title="See the request" variant="outline" small onPress={() => navigation.navigate("OperatorRequest", { id })} />}
+            />
+          </Screen>
+        )
+      }
+    </QueryView>
+  );
+}
