@@ -3,18 +3,20 @@ import { StyleSheet } from "react-native";
 import { spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useOnline } from "@/hooks/useOnline";
+import { useWaiting } from "@/hooks/useWaiting";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 
 export function OfflineBanner(): ReactElement | null {
   const { tones } = useTheme();
+  const waiting = useWaiting();
   if (useOnline()) return null;
   return (
     <Row role="status" style={[styles.banner, { backgroundColor: tones.neutral.background }]}>
       <Icon name="wifi-off" size={16} />
       <Text variant="small" bold>
-        Offline · showing what was saved
+        {waiting ? `Offline · ${waiting} waiting` : "Offline · showing what was saved"}
       </Text>
     </Row>
   );

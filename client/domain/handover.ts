@@ -4,7 +4,10 @@ import { toAsciiDigits } from "@shared/rules/numbers";
 import { SECOND } from "@shared/rules/time";
 
 /** The state may have been fetched during a lock that has since run out, which starts the count again. */
-export function triesLeft({ attempts_left, locked_until }: Pick<CodeState, "attempts_left" | "locked_until">, now: number): number {
+export function triesLeft(
+  { attempts_left, locked_until }: Pick<CodeState, "attempts_left" | "locked_until">,
+  now: number,
+): number {
   if (!locked_until) return attempts_left;
   return Date.parse(locked_until) > now ? 0 : LIMITS.codeTries;
 }

@@ -66,7 +66,9 @@ export function codeInQr(
     return { problem: `That QR is for another job${reference ? `: ${reference}` : ""}. No try was used.` };
   }
   if (proof.handover !== needed.handover) {
-    return { problem: `That is this job's ${proof.handover} QR, not its ${needed.handover} QR. No try was used.` };
+    return {
+      problem: `That is this job's ${proof.handover} QR, not its ${needed.handover} QR. No try was used.`,
+    };
   }
   return { code: proof.code };
 }
@@ -74,5 +76,7 @@ export function codeInQr(
 /** The status alone would claim more than the server has agreed to. */
 export function pillOf(job: Job): Look | undefined {
   if (refusedMove(job)?.refusal?.late) return { label: "Needs you", tone: "danger" };
-  return job.pending.some(({ state }) => state === "waiting") ? { label: "Waiting to send", tone: "warning" } : undefined;
+  return job.pending.some(({ state }) => state === "waiting")
+    ? { label: "Waiting to send", tone: "warning" }
+    : undefined;
 }

@@ -71,7 +71,10 @@ export function enqueue(queue: MoveQueue, move: NewMove): MoveQueue {
   if (move.step === "failed" && blocked >= 0) {
     // Giving up is the one way past a refusal that cannot be put right.
     const abandoned = moves.slice(blocked);
-    return enqueue(without(queue, (queued) => abandoned.includes(queued)), move);
+    return enqueue(
+      without(queue, (queued) => abandoned.includes(queued)),
+      move,
+    );
   }
   const earlier = moves.find(({ step }) => step === move.step);
   if (!earlier) return { ...queue, moves: [...queue.moves, { ...move, state: "waiting" }] };
@@ -82,7 +85,13 @@ export function enqueue(queue: MoveQueue, move: NewMove): MoveQueue {
   }
   // Turned away at the door, the handover has yet to happen. Otherwise it happened when first recorded.
   const { occurred_at } = earlier.refusal && !earlier.refusal.late ? move : earlier;
-  return amend(queue, earlier.key, { verified: false, ...move, occurred_at, state: "waiting", refusal: undefined });
+  return amend(queue, earlier.key, {
+    verified: false,
+    ...move,
+    occurred_at,
+    state: "waiting",
+    refusal: undefined,
+  });
 }
 
 export function refuse(queue: MoveQueue, move: QueuedMove, refusal: Refusal, deviceNow: number): MoveQueue {
@@ -92,12 +101,20 @@ export function refuse(queue: MoveQueue, move: QueuedMove, refusal: Refusal, dev
 }
 
 /** Sets or clears a job's photo. Its delivery, if queued, then says something new and is sent afresh. */
-export function withProof(queue: MoveQueue, requestId: string, proof: Proof | undefined, newKey: string): MoveQueue {
+export function withProof(
+  queue: MoveQueue,
+  requestId: string,
+  proof: Proof | undefined,
+  newKey: string,
+): MoveQueue {
   const delivery = movesOf(queue, requestId).find((move) => move.step === "delivered" && isPending(move));
   const changed = { ...queue, proofs: { ...queue.proofs, [requestId]: proof } };
   if (!delivery) return changed;
   const mended = proof && delivery.refusal?.fault === "photo";
-  return amend(changed, delivery.key, { key: newKey, ...(mended && { state: "waiting", refusal: undefined }) });
+  return amend(changed, delivery.key, {
+    key: newKey,
+    ...(mended && { state: "waiting", refusal: undefined }),
+  });
 }
 
 /** The job as it will be once its moves are through. A refusal reverts its move and parks those after it. */

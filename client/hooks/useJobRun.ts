@@ -2,7 +2,16 @@ import { useState } from "react";
 import type { RequestDetail } from "@shared/contract/views";
 import { iso, SECOND } from "@shared/rules/time";
 import type { Job } from "@/domain/jobs";
-import { enqueue, isPending, movesOf, predict, without, withProof, type NewMove, type Proof } from "@/domain/move-queue";
+import {
+  enqueue,
+  isPending,
+  movesOf,
+  predict,
+  without,
+  withProof,
+  type NewMove,
+  type Proof,
+} from "@/domain/move-queue";
 import { newKey } from "@/lib/api";
 import { sendJob, sendWaiting } from "@/lib/outbox";
 import { feel } from "@/platform/haptics";
@@ -44,9 +53,14 @@ export function useJobRun(request: RequestDetail): JobRun {
 
   const move: JobRun["move"] = async (made) => {
     if (made.code) setAsking(made);
-    const saved = await save((now) => enqueue(now, { ...made, key: newKey(), request_id: id, occurred_at: iso(Date.now()) }));
+    const saved = await save((now) =>
+      enqueue(now, { ...made, key: newKey(), request_id: id, occurred_at: iso(Date.now()) }),
+    );
     if (saved && made.code && online) {
-      await Promise.race([sendJob(id).catch(() => undefined), new Promise((resolve) => setTimeout(resolve, PATIENCE))]);
+      await Promise.race([
+        sendJob(id).catch(() => undefined),
+        new Promise((resolve) => setTimeout(resolve, PATIENCE)),
+      ]);
     }
     setAsking(null);
     const outcome = movesOf(useMoveQueue.getState(), id).find(({ step }) => step === made.step);

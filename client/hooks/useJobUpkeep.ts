@@ -52,7 +52,7 @@ async function tidy(listed: string[]): Promise<void> {
 }
 
 /** Runs an Operator's queues and location sharing, whatever screen is open. */
-export function useJobUpkeep(onLateRefusal: (move: QueuedMove, reference?: string) => void): void {
+export function useOperatorQueues(onLateRefusal: (move: QueuedMove, reference?: string) => void): void {
   const { query, jobs } = useJobs();
   const access = useLocationAccess();
   const known = query.data !== undefined && access !== null;
@@ -82,7 +82,8 @@ export function useJobUpkeep(onLateRefusal: (move: QueuedMove, reference?: strin
   useEffect(
     () =>
       useMoveQueue.subscribe(({ moves }, before) => {
-        const wasWaiting = ({ key }: QueuedMove): boolean => before.moves.some((move) => move.key === key && move.state === "waiting");
+        const wasWaiting = ({ key }: QueuedMove): boolean =>
+          before.moves.some((move) => move.key === key && move.state === "waiting");
         for (const move of moves) if (move.refusal?.late && wasWaiting(move)) report(move);
       }),
     [],

@@ -12,7 +12,12 @@ export class ApiError extends Error {
   readonly fields: Problems;
   readonly details: Omit<ErrorBody, "code" | "message" | "fields">;
 
-  constructor(status: number, body?: unknown) {
+  constructor(
+    status: number,
+    body?: unknown,
+    /** How many milliseconds the server asked us to wait. */
+    readonly retryAfter = 0,
+  ) {
     const fallback =
       status === 0
         ? { code: "unreachable" as const, message: NO_ANSWER }

@@ -95,7 +95,11 @@ export async function callRoute<Answer>(route: Route, call: AnyCall = {}): Promi
 
   // Without the stamp, something on the way answered in the server's place.
   if (stamp && response.status < 300) return response.data;
-  const error = new ApiError(response.status, refusalIn(response));
+  const error = new ApiError(
+    response.status,
+    refusalIn(response),
+    (Number(response.headers["retry-after"]) || 0) * SECOND,
+  );
   if (error.code === "unauthenticated" && token) await expireSession(token);
   throw error;
 }

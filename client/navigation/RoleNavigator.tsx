@@ -13,6 +13,7 @@ import { openScreen, type Dispatcher } from "@/hooks/useAppNavigation";
 import { useLiveSession } from "@/hooks/useLiveSession";
 import { useWide } from "@/hooks/useWide";
 import { AppHeader } from "./AppHeader";
+import { JobUpkeep } from "./JobUpkeep";
 import type { ScreenMap, TabEntry } from "./screen-map";
 import { screenLayout } from "./ScreenFrame";
 import { Sidebar } from "./Sidebar";
@@ -71,6 +72,7 @@ function Frame({ tabs, state, navigation, children }: FrameProps): ReactElement 
   const current = top?.name === "Alerts" ? "Alerts" : tab;
   return (
     <View style={styles.frame}>
+      <JobUpkeep navigation={navigation} showing={requestIn(top?.params)} />
       {wide && <Sidebar tabs={tabs} current={current} onOpen={(name) => openScreen(navigation, name)} />}
       <View role="main" style={styles.content}>
         {children}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Avatar, Icon, Row, Stack, Text, Touchable, type IconName } from "@/components";
@@ -9,6 +9,7 @@ import { sizes, spacing } from "@/constants/theme";
 import { useProfile } from "@/contexts/SessionContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useAlerts } from "@/hooks/useAlerts";
+import { JobsBadge } from "./JobUpkeep";
 import type { TabEntry } from "./screen-map";
 
 interface ItemProps {
@@ -16,10 +17,11 @@ interface ItemProps {
   icon: IconName;
   selected: boolean;
   count?: number;
+  children?: ReactNode;
   onPress: () => void;
 }
 
-function Item({ label, icon, selected, count = 0, onPress }: ItemProps): ReactElement {
+function Item({ label, icon, selected, count = 0, onPress, children }: ItemProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -34,6 +36,7 @@ function Item({ label, icon, selected, count = 0, onPress }: ItemProps): ReactEl
         {label}
       </Text>
       <Badge count={count} />
+      {children}
     </Touchable>
   );
 }
@@ -59,13 +62,9 @@ export function Sidebar({ tabs, current, onOpen }: Props): ReactElement {
       </View>
       <Stack role="tablist" gap="xs" grow>
         {tabs.map(({ name, title, label = title, icon }) => (
-          <Item
-            key={name}
-            label={label}
-            icon={icon}
-            selected={current === name}
-            onPress={() => onOpen(name)}
-          />
+          <Item key={name} label={label} icon={icon} selected={current === name} onPress={() => onOpen(name)}>
+            {name === "Jobs" && <JobsBadge />}
+          </Item>
         ))}
         <Item
           label="Alerts"

@@ -5,6 +5,7 @@ import { Icon, Text, Touchable } from "@/components";
 import { sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useWide } from "@/hooks/useWide";
+import { JobsBadge } from "./JobUpkeep";
 import type { TabEntry } from "./screen-map";
 
 export function TabBar({
@@ -35,7 +36,10 @@ export function TabBar({
                 onPress={() => navigation.navigate(name)}
                 style={styles.tab}
               >
-                <Icon name={icon} size={24} color={color} />
+                <View>
+                  <Icon name={icon} size={24} color={color} />
+                  {name === "Jobs" && <JobsBadge style={styles.badge} />}
+                </View>
                 <Text
                   variant="caption"
                   color={color}
@@ -56,6 +60,7 @@ export function TabBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", paddingHorizontal: spacing.xs },
+  badge: { position: "absolute", top: -spacing.xs, left: spacing.lg },
   // Each starts from its label's width, so that "Marketplace" fits beside four others at 320 px.
   tab: {
     flexGrow: 1,

@@ -1,6 +1,8 @@
 import { MarketplaceScreen } from "@/screens/operator/MarketplaceScreen";
 import { MyBidsScreen } from "@/screens/operator/MyBidsScreen";
 import { OperatorRequestScreen } from "@/screens/operator/OperatorRequestScreen";
+import { JobRunScreen } from "@/screens/operator/JobRunScreen";
+import { JobsScreen } from "@/screens/operator/JobsScreen";
 import { COMMON_SCREENS } from "./common-screens";
 import type { ScreenMap } from "./screen-map";
 
@@ -15,13 +17,13 @@ export const OPERATOR_SCREENS: ScreenMap = {
     },
     { name: "MyBids", path: "bids", title: "My Bids", icon: "tag", component: MyBidsScreen },
 
-    // { name: "Jobs", path: "jobs", title: "Jobs", icon: "truck", component: JobsScreen },
+    { name: "Jobs", path: "jobs", title: "Jobs", icon: "truck", component: JobsScreen },
     ...COMMON_SCREENS.tabs,
   ],
   stack: [
     { name: "OperatorRequest", path: "requests/:id", title: "Request", component: OperatorRequestScreen },
 
-    // { name: "JobRun", path: "jobs/:id", title: "Job", component: JobRunScreen },
+    { name: "JobRun", path: "jobs/:id", title: "Job", component: JobRunScreen },
     ...COMMON_SCREENS.stack,
   ],
 };

@@ -25,4 +25,3 @@ export function QrCamera({ onRead, onFail }: QrCameraProps): ReactElement | null
     />
   );
 }
-

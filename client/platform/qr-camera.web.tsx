@@ -4,7 +4,11 @@ import type { QrCameraProps } from "./qr-camera";
 const FRAME_INTERVAL = 150;
 
 /** Reads frames until the signal aborts. expo-camera would fetch its decoder from a CDN; this one is a chunk of the app. */
-async function scan(video: HTMLVideoElement, signal: AbortSignal, onRead: (text: string) => void): Promise<void> {
+async function scan(
+  video: HTMLVideoElement,
+  signal: AbortSignal,
+  onRead: (text: string) => void,
+): Promise<void> {
   const { default: decode } = await import("jsqr");
   const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: "environment" } });
   try {

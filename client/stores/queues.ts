@@ -8,5 +8,10 @@ export const moveQueue = durable<MoveQueue>("move-queue", 1, { moves: [], proofs
 );
 export const useMoveQueue = moveQueue.useStore;
 
-export const pingQueue = durable<PingQueue>("ping-queue", 1, { sharing: false, last: null, unsent: [], early: [] });
+export const pingQueue = durable<PingQueue>("ping-queue", 1, {
+  sharing: false,
+  last: null,
+  unsent: [],
+  early: [],
+});
 export const usePingQueue = pingQueue.useStore;

@@ -1,10 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { signOut } from "@/hooks/useAccount";
+import { useWaiting } from "@/hooks/useWaiting";
 import { ConfirmDialog } from "../ConfirmDialog";
 
 /** Gives its child a function that asks, and then signs out. */
 export function SignOut({ children }: { children: (ask: () => void) => ReactNode }): ReactElement {
   const [stage, setStage] = useState<"idle" | "asking" | "leaving">("idle");
+  const waiting = useWaiting();
   const leave = (): void => {
     setStage("leaving");
     void signOut();
@@ -15,7 +17,12 @@ export function SignOut({ children }: { children: (ask: () => void) => ReactNode
       <ConfirmDialog
         visible={stage !== "idle"}
         title="Sign out?"
-        message="Everything saved on this device for your account is removed."
+        message={
+          waiting
+            ? `Still waiting to be sent: ${waiting}. Signing out now loses that work for good.`
+            : "Everything saved on this device for your account is removed."
+        }
+        danger={Boolean(waiting)}
         confirmLabel="Sign out"
         loading={stage === "leaving"}
         onConfirm={leave}

@@ -38,7 +38,10 @@ export function CodeBoxes({ label, held, invalid, disabled, autoFocus, onComplet
           const next = focused && !disabled && index === shown.length;
           const borderColor = next ? colors.accent : invalid && !shown ? colors.danger : colors.outline;
           return (
-            <View key={index} style={[styles.box, next && styles.next, { borderColor, backgroundColor: colors.page }]}>
+            <View
+              key={index}
+              style={[styles.box, next && styles.next, { borderColor, backgroundColor: colors.page }]}
+            >
               <Text variant="display" maxFontSizeMultiplier={1.5}>
                 {shown[index]}
               </Text>
@@ -70,8 +73,21 @@ export function CodeBoxes({ label, held, invalid, disabled, autoFocus, onComplet
 const styles = StyleSheet.create({
   field: { width: "100%", maxWidth: 64 * CODE_LENGTH + spacing.md * (CODE_LENGTH - 1), alignSelf: "center" },
   disabled: { opacity: 0.4 },
-  box: { flex: 1, height: 72, alignItems: "center", justifyContent: "center", borderRadius: radius.control, borderWidth: 1 },
+  box: {
+    flex: 1,
+    height: 72,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.control,
+    borderWidth: 1,
+  },
   next: { borderWidth: 2 },
   // Not quite invisible, or iOS would pass no touches to it. A smaller font would make Safari zoom in.
-  input: { position: "absolute", inset: 0, opacity: 0.02, color: "transparent", fontSize: typography.body.fontSize },
+  input: {
+    position: "absolute",
+    inset: 0,
+    opacity: 0.02,
+    color: "transparent",
+    fontSize: typography.body.fontSize,
+  },
 });

@@ -45,16 +45,28 @@ export function CodeStep({ job, handover }: CodeProps): ReactElement {
       />
       {locked && lockedUntil ? (
         <Notice tone="danger" icon="lock" title={`Locked after ${LIMITS.codeTries} wrong tries.`}>
-          Try again in <Countdown until={lockedUntil} tone="danger" />. {job.request.vendor.business_name} has been told.
+          Try again in <Countdown until={lockedUntil} tone="danger" />. {job.request.vendor.business_name} has
+          been told.
         </Notice>
       ) : (
         <Text variant="small" color={wrong && !job.checking ? "danger" : "muted"} role="status" center>
           {job.checking ? "Checking the code…" : wrong ? `That code was wrong. ${tries}` : tries}
         </Text>
       )}
-      <Button title="Scan QR instead" icon="maximize" variant="outline" disabled={locked || Boolean(job.checking)} onPress={() => setScanning(true)} />
+      <Button
+        title="Scan QR instead"
+        icon="maximize"
+        variant="outline"
+        disabled={locked || Boolean(job.checking)}
+        onPress={() => setScanning(true)}
+      />
       {scanning && (
-        <Scanner request={job.request} handover={handover} onCode={(code, verified) => submitCode({ job, handover }, code, verified)} onClose={() => setScanning(false)} />
+        <Scanner
+          request={job.request}
+          handover={handover}
+          onCode={(code, verified) => submitCode({ job, handover }, code, verified)}
+          onClose={() => setScanning(false)}
+        />
       )}
     </StepCard>
   );

@@ -1,29 +1,34 @@
 import type { ReactElement } from "react";
-import { Linking } from "react-native";
+
 import { Button } from "@/components";
+import { timingWords } from "@/domain/outcome";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useClock } from "@/hooks/useClock";
+
 import { useFormat } from "@/hooks/useFormat";
 import type { JobRun } from "@/hooks/useJobRun";
+import { callPhone } from "@/platform/other-apps";
 import { StepCard } from "./StepCard";
 
 /** How a job ended, and the way on. */
 export function JobOutcome({ job: { request, pending } }: { job: JobRun }): ReactElement {
   const navigation = useAppNavigation();
   const format = useFormat();
-  const { id, status, vendor, ended_at, agreed_amount } = request;
+  const { status, vendor, agreed_amount } = request;
   const mayHoldParcel = request.picked_up_at !== null || pending.some(({ step }) => step === "picked_up");
-  const rated = request.ratings.some(({ ratee_id }) => ratee_id === vendor.id);
-  const ratable = useClock((now) => !rated && Date.parse(request.rating_closes_at ?? "") > now);
+  const { phone } = vendor;
   const back = <Button title="Back to jobs" variant="outline" onPress={() => navigation.navigate("Jobs")} />;
 
   if (status === "delivered") {
     if (pending.length > 0) return back;
-    const timing = ended_at && `${ended_at > request.deliver_by ? "Late" : "On time"}, ${format.when(ended_at)}.`;
-    const earned = agreed_amount && `You earned ${format.money(agreed_amount, request.currency)}.`;
+    const timing = timingWords(request);
+    const earned = agreed_amount && `You earned ${format.money(agreed_amount, request.currency)}`;
     return (
-      <StepCard icon="check" tone="success" title="Delivered" hint={[timing, earned].filter(Boolean).join(" ")}>
-        {ratable && <Button title="Rate the sender" icon="star" onPress={() => navigation.navigate("Rate", { id })} />}
+      <StepCard
+        icon="check"
+        tone="success"
+        title="Delivered"
+        hint={[timing, earned].filter(Boolean).join(" · ")}
+      >
         {back}
       </StepCard>
     );
@@ -35,9 +40,14 @@ export function JobOutcome({ job: { request, pending } }: { job: JobRun }): Reac
     mayHoldParcel && `If you have the parcel, agree its return with ${vendor.business_name}.`,
   ];
   return (
-    <StepCard icon="x" tone="danger" title={cancelled ? "The sender cancelled" : "Problem reported"} hint={hint.filter(Boolean).join("\n")}>
-      {mayHoldParcel && vendor.phone ? (
-        <Button title="Call the sender" icon="phone" onPress={() => void Linking.openURL(`tel:${vendor.phone}`)} />
+    <StepCard
+      icon="x"
+      tone="danger"
+      title={cancelled ? "The sender cancelled" : "Problem reported"}
+      hint={hint.filter(Boolean).join("\n")}
+    >
+      {mayHoldParcel && phone ? (
+        <Button title="Call the sender" icon="phone" onPress={() => callPhone(phone)} />
       ) : null}
       {back}
     </StepCard>

@@ -31,7 +31,14 @@ export function LocationDenied({ consequence }: { consequence: string }): ReactE
       tone="warning"
       icon="map-pin"
       title="Location is not allowed."
-      action={<Button title={open ? "Open settings" : "Check again"} variant="outline" small onPress={() => void (open ?? checkLocation)()} />}
+      action={
+        <Button
+          title={open ? "Open settings" : "Check again"}
+          variant="outline"
+          small
+          onPress={() => void (open ?? checkLocation)()}
+        />
+      }
     >
       {`${consequence} ${directions}`}
     </Notice>
@@ -47,13 +54,20 @@ export function SharingStatus(): ReactElement | null {
   if (access === "denied") return <LocationDenied consequence="The sender cannot follow the parcel." />;
   if (access === "undetermined") {
     return (
-      <Notice icon="map-pin" action={<Button title="Allow location" variant="outline" small onPress={() => void askForLocation()} />}>
+      <Notice
+        icon="map-pin"
+        action={
+          <Button title="Allow location" variant="outline" small onPress={() => void askForLocation()} />
+        }
+      >
         {WHY_LOCATION}
       </Notice>
     );
   }
   const working = lastAt && !stale;
-  const sharing = FEEDS_IN_BACKGROUND ? "Sharing your location" : "Sharing your location while this page is open";
+  const sharing = FEEDS_IN_BACKGROUND
+    ? "Sharing your location"
+    : "Sharing your location while this page is open";
   return (
     <Row role="status">
       <Icon name="radio" size={16} color={working ? "accent" : "warning"} />

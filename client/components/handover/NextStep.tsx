@@ -11,12 +11,21 @@ import { StepCard } from "./StepCard";
 function StartStep({ job }: { job: JobRun }): ReactElement {
   const access = useLocationAccess();
   const start = async (): Promise<void> => {
-    if (access === "granted" || (await askForLocation()) === "granted") await job.move({ step: "in_transit" });
+    if (access === "granted" || (await askForLocation()) === "granted")
+      await job.move({ step: "in_transit" });
   };
   return (
-    <StepCard title="Parcel on board" hint={access === "undetermined" ? WHY_LOCATION : "Start the trip as you set off."}>
+    <StepCard
+      title="Parcel on board"
+      hint={access === "undetermined" ? WHY_LOCATION : "Start the trip as you set off."}
+    >
       {access === "denied" && <LocationDenied consequence="The trip cannot start without it." />}
-      <Button title={STEP_WORDS.in_transit} icon="truck" disabled={access === "denied"} onPress={() => void start()} />
+      <Button
+        title={STEP_WORDS.in_transit}
+        icon="truck"
+        disabled={access === "denied"}
+        onPress={() => void start()}
+      />
     </StepCard>
   );
 }

@@ -39,7 +39,10 @@ function PhotoButtons({ job, again }: { job: JobRun; again?: boolean }): ReactEl
 /** The photo comes before the code, so that the code is the last thing that the recipient waits for. */
 export function ProofStep({ job }: { job: JobRun }): ReactElement {
   return (
-    <StepCard title="At the drop-off?" hint="Photograph the parcel where you hand it over. The delivery code comes next.">
+    <StepCard
+      title="At the drop-off?"
+      hint="Photograph the parcel where you hand it over. The delivery code comes next."
+    >
       <PhotoButtons job={job} />
     </StepCard>
   );

@@ -14,14 +14,24 @@ import { SavedCode } from "./SavedCode";
 function Refused({ job, move }: { job: JobRun; move: QueuedMove }): ReactElement | null {
   const { refusal, step, code = "" } = move;
   const parked = job.pending.length - 1 - job.pending.indexOf(move);
-  const kept = parked > 0 ? ` ${plural(parked, "later step")} will follow by ${parked === 1 ? "itself" : "themselves"}.` : "";
+  const kept =
+    parked > 0
+      ? ` ${plural(parked, "later step")} will follow by ${parked === 1 ? "itself" : "themselves"}.`
+      : "";
 
   if (refusal?.fault === "step" || hasEnded(job.request.status)) {
     return (
       <Notice
         tone="danger"
         title={`“${EVENT_TITLES[step]}” was not recorded.`}
-        action={<Button title={parked > 0 ? `Discard ${parked + 1} steps` : "Discard it"} variant="outline" small onPress={() => void job.discard()} />}
+        action={
+          <Button
+            title={parked > 0 ? `Discard ${parked + 1} steps` : "Discard it"}
+            variant="outline"
+            small
+            onPress={() => void job.discard()}
+          />
+        }
       >
         {refusal?.message}
       </Notice>

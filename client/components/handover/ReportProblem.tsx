@@ -9,7 +9,15 @@ const ON_THE_WAY = ["Recipient not there", "Recipient refused it", "Parcel damag
 const ANYWHERE = ["Address not found", "Nobody has the code", "Vehicle broke down", OTHER];
 
 /** It stays mounted while closed, so that what was typed is still there after a slip of the thumb. */
-export function ReportProblem({ job, visible, onClose }: { job: JobRun; visible: boolean; onClose: () => void }): ReactElement {
+export function ReportProblem({
+  job,
+  visible,
+  onClose,
+}: {
+  job: JobRun;
+  visible: boolean;
+  onClose: () => void;
+}): ReactElement {
   const [choice, setChoice] = useState<string | null>(null);
   const [words, setWords] = useState("");
   const [problem, setProblem] = useState<string>();
@@ -19,7 +27,11 @@ export function ReportProblem({ job, visible, onClose }: { job: JobRun; visible:
   const report = async (): Promise<void> => {
     const written = [choice !== OTHER && choice, words.trim()].filter(Boolean).join(": ");
     const { data: reason, error } = routes.move.body.shape.reason.safeParse(written);
-    if (!reason) return setProblem(error?.issues[0]?.message ?? (choice ? "Say what happened." : "Choose a reason, or say what happened."));
+    if (!reason)
+      return setProblem(
+        error?.issues[0]?.message ??
+          (choice ? "Say what happened." : "Choose a reason, or say what happened."),
+      );
     if (await job.move({ step: "failed", reason })) onClose();
   };
 

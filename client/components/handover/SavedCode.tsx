@@ -26,7 +26,12 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
         {rest}
       </Notice>
     ) : (
-      <StepCard icon="shield" tone="success" title="Code verified" hint={`The QR is genuine, so hand the parcel over. The delivery is saved, and is sent as soon as you have signal.`} />
+      <StepCard
+        icon="shield"
+        tone="success"
+        title="Code verified"
+        hint={`The QR is genuine, so hand the parcel over. The delivery is saved, and is sent as soon as you have signal.`}
+      />
     );
   }
 
@@ -41,8 +46,21 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
   );
   const actions = (
     <Row wrap style={!brief && { justifyContent: "center" }}>
-      <Button title="Change code" label={`Change the ${handover} code`} variant="outline" small onPress={() => setOpen("typing")} />
-      <Button title={brief ? "Scan" : "Scan to verify"} label={`Scan to verify the ${handover} code`} icon="maximize" variant={brief ? "outline" : "primary"} small onPress={() => setOpen("scanning")} />
+      <Button
+        title="Change code"
+        label={`Change the ${handover} code`}
+        variant="outline"
+        small
+        onPress={() => setOpen("typing")}
+      />
+      <Button
+        title={brief ? "Scan" : "Scan to verify"}
+        label={`Scan to verify the ${handover} code`}
+        icon="maximize"
+        variant={brief ? "outline" : "primary"}
+        small
+        onPress={() => setOpen("scanning")}
+      />
     </Row>
   );
   return (
@@ -67,7 +85,12 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
         />
       </Sheet>
       {open === "scanning" && (
-        <Scanner request={job.request} handover={handover} onCode={(code, verified) => submitCode({ job, handover }, code, verified)} onClose={close} />
+        <Scanner
+          request={job.request}
+          handover={handover}
+          onCode={(code, verified) => submitCode({ job, handover }, code, verified)}
+          onClose={close}
+        />
       )}
     </>
   );

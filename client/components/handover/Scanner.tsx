@@ -31,7 +31,8 @@ export function Scanner({ request, handover, onCode, onClose }: Props): ReactEle
 
   const read = async (text: string): Promise<void> => {
     if (seen.current.done || seen.current.text === text) return;
-    const referenceOf = (id: string): string | undefined => jobs.find((job) => job.request.id === id)?.request.reference;
+    const referenceOf = (id: string): string | undefined =>
+      jobs.find((job) => job.request.id === id)?.request.reference;
     const found = codeInQr(text, { request_id: request.id, handover }, referenceOf);
     seen.current = { text, done: "code" in found };
     if ("problem" in found) {
@@ -44,7 +45,11 @@ export function Scanner({ request, handover, onCode, onClose }: Props): ReactEle
   };
 
   return (
-    <Sheet title={`Scan the ${handover} QR`} onClose={onClose} footer={<Button title="Type the code" variant="outline" grow onPress={onClose} />}>
+    <Sheet
+      title={`Scan the ${handover} QR`}
+      onClose={onClose}
+      footer={<Button title="Type the code" variant="outline" grow onPress={onClose} />}
+    >
       {fault ? (
         <Notice tone="warning" icon="camera-off">
           {CAMERA_FAULTS[fault]}
@@ -69,6 +74,13 @@ export function Scanner({ request, handover, onCode, onClose }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  finder: { height: 280, alignItems: "center", justifyContent: "center", overflow: "hidden", borderRadius: radius.card, backgroundColor: qrColors.ink },
+  finder: {
+    height: 280,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radius.card,
+    backgroundColor: qrColors.ink,
+  },
   sights: { width: 208, height: 208, borderWidth: 2, borderRadius: radius.card, borderColor: qrColors.paper },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { Linking } from "react-native";
+
 import type { RequestDetail } from "@shared/contract/views";
 import { pinOf, type End } from "@shared/rules/distance";
 import { isOverdue } from "@shared/rules/lifecycle";
 import { Button, Card, Pill, Row, Stack, Text } from "@/components";
 import { useClock } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
-import { openDirections } from "@/platform/directions";
+import { callPhone, openDirections } from "@/platform/other-apps";
 
 /** One end of a job: where it is, who is there, and the ways to reach both. */
 export function StopCard({ request, end }: { request: RequestDetail; end: End }): ReactElement {
@@ -14,8 +14,18 @@ export function StopCard({ request, end }: { request: RequestDetail; end: End })
   const overdue = useClock((now) => end === "dropoff" && isOverdue(request, now));
   const { title, time, name, phone } =
     end === "pickup"
-      ? { title: "Pickup", time: `from ${format.when(request.pickup_from)}`, name: request.vendor.business_name, phone: request.vendor.phone }
-      : { title: "Drop-off", time: `by ${format.when(request.deliver_by)}`, name: request.recipient_name, phone: request.recipient_phone };
+      ? {
+          title: "Pickup",
+          time: `from ${format.when(request.pickup_from)}`,
+          name: request.vendor.business_name,
+          phone: request.vendor.phone,
+        }
+      : {
+          title: "Drop-off",
+          time: `by ${format.when(request.deliver_by)}`,
+          name: request.recipient_name,
+          phone: request.recipient_phone,
+        };
   const address = request[`${end}_address`];
   // The middle of the town is no place to be led to.
   const approximate = request[`${end}_precision`] === "city";
@@ -32,7 +42,7 @@ export function StopCard({ request, end }: { request: RequestDetail; end: End })
           {address}
         </Text>
         <Text variant="small" color="muted">
-          {approximate ? `${name} · approximate pin: go by the address` : name}
+          {[name, phone, approximate && "approximate pin"].filter(Boolean).join(" · ")}
         </Text>
       </Stack>
       <Row wrap>
@@ -45,7 +55,14 @@ export function StopCard({ request, end }: { request: RequestDetail; end: End })
           onPress={() => void openDirections(approximate ? address : `${lat},${lng}`)}
         />
         {phone ? (
-          <Button title="Call" label={`Call ${name}`} icon="phone" variant="outline" small onPress={() => void Linking.openURL(`tel:${phone}`)} />
+          <Button
+            title="Call"
+            label={`Call ${name}`}
+            icon="phone"
+            variant="outline"
+            small
+            onPress={() => callPhone(phone)}
+          />
         ) : null}
       </Row>
     </Card>

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
-import { Linking } from "react-native";
+
 import type { Party } from "@shared/contract/account";
 import { Avatar, Card, Icon, IconButton, Row, Stack, Text } from "@/components";
 import { plural } from "@/domain/format";
 import { VEHICLE_WORDS } from "@/domain/status";
+import { callPhone } from "@/platform/other-apps";
 
 /** Initials, name and standing. It fills the row that it is put in. */
 export function PartyHeading({ party }: { party: Party }): ReactElement {
@@ -43,7 +44,7 @@ export function PartyCard({ party, hint }: { party: Party; hint?: string }): Rea
             icon="phone"
             tone="accent"
             label={`Call ${party.business_name}`}
-            onPress={() => void Linking.openURL(`tel:${phone}`)}
+            onPress={() => callPhone(phone)}
           />
         ) : null}
       </Row>

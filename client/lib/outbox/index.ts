@@ -5,7 +5,7 @@ import { isPending, jobsIn } from "@/domain/move-queue";
 import { afterUpload, nextBatch } from "@/domain/ping-queue";
 import { moveQueue, pingQueue } from "@/stores/queues";
 import { loadSession } from "@/stores/session";
-import { api } from "../api";
+import { api, ApiError } from "../api";
 import { backoff } from "../backoff";
 import { serverNow } from "../clock";
 import { oneAtATime } from "./one-at-a-time";
@@ -53,8 +53,9 @@ export async function sendWaiting(): Promise<void> {
       .filter(({ state }) => state === "waiting")
       .map(({ locked_until }) => Date.parse(locked_until ?? "") - serverNow());
     retryIn(Math.min(...locks.filter((left) => left > 0)) + SECOND);
-  } catch {
+  } catch (error) {
+    const asked = error instanceof ApiError ? error.retryAfter : 0;
     // Offline, the connection's return is the next try.
-    if (onlineManager.isOnline()) retryIn(backoff(failures++, LONGEST_WAIT));
+    if (onlineManager.isOnline()) retryIn(asked + backoff(failures++, LONGEST_WAIT));
   }
 }

@@ -74,14 +74,17 @@ async function settleRefusal(move: QueuedMove, error: ApiError): Promise<unknown
     if (isDetail(request) && hasHappened(move.step, request)) return accept(move);
   }
   // Arriving is optional, and must not hold back a pickup that the server needs to hear of.
-  if (move.step === "arrived") return moveQueue.change((queue) => without(queue, ({ key }) => key === move.key));
+  if (move.step === "arrived")
+    return moveQueue.change((queue) => without(queue, ({ key }) => key === move.key));
   return reject(move, "step", error.message);
 }
 
 async function upload(requestId: string, proof: Proof): Promise<void> {
   const path = await uploadPhoto(proof.photo, { key: proof.key });
   await moveQueue.change((queue) =>
-    queue.proofs[requestId]?.key === proof.key ? { ...queue, proofs: { ...queue.proofs, [requestId]: { ...proof, path } } } : queue,
+    queue.proofs[requestId]?.key === proof.key
+      ? { ...queue, proofs: { ...queue.proofs, [requestId]: { ...proof, path } } }
+      : queue,
   );
 }
 

@@ -9,9 +9,11 @@ import { ProofCard } from "@/components/handover/ProofStep";
 import { QueueNotices } from "@/components/handover/QueueNotices";
 import { ReportProblem } from "@/components/handover/ReportProblem";
 import { StopCard } from "@/components/handover/StopCard";
+import { Ratings } from "@/components/metrics/Ratings";
 import { RequestCard } from "@/components/request/RequestCard";
+import { RequestFacts } from "@/components/request/RequestFacts";
 import { Timeline } from "@/components/request/Timeline";
-import { Photo } from "@/components/Photo";
+
 import { pillOf, waitingSteps } from "@/domain/jobs";
 import { useAppNavigation, useParams } from "@/hooks/useAppNavigation";
 import { useJobRun } from "@/hooks/useJobRun";
@@ -27,7 +29,13 @@ function Run({ saved }: { saved: RequestDetail }): ReactElement {
   const active = isActive(request.status);
   const collecting = request.status === "awarded";
   const footer = allows("failed", "operator", request) && (
-    <Button title="Report problem" variant="outline" grow disabled={Boolean(job.checking)} onPress={() => setReporting(true)} />
+    <Button
+      title="Report problem"
+      variant="outline"
+      grow
+      disabled={Boolean(job.checking)}
+      onPress={() => setReporting(true)}
+    />
   );
 
   return (
@@ -38,18 +46,22 @@ function Run({ saved }: { saved: RequestDetail }): ReactElement {
       {active ? (
         <>
           <StopCard request={request} end={collecting ? "pickup" : "dropoff"} />
-          {collecting && access === "denied" && <LocationDenied consequence="You will need it to start the trip." />}
+          {collecting && access === "denied" && (
+            <LocationDenied consequence="You will need it to start the trip." />
+          )}
           <NextStep job={job} />
           {request.status === "in_transit" && <SharingStatus />}
         </>
       ) : (
         <JobOutcome job={job} />
       )}
+      <Ratings request={request} />
       <ProofCard job={job} editable={active && !job.checking} />
       <RequestCard request={request} pill={pillOf(job)} />
-      <Photo label="Photo of the parcel" path={request.photo_path} height={140} />
+
       {active && <StopCard request={request} end={collecting ? "dropoff" : "pickup"} />}
       <Timeline requestId={request.id} waiting={waitingSteps(job.pending)} />
+      <RequestFacts request={request} />
       <ReportProblem job={job} visible={reporting && active} onClose={() => setReporting(false)} />
     </Screen>
   );
@@ -70,7 +82,14 @@ export function JobRunScreen(): ReactElement {
               icon="truck"
               title="This is not one of your jobs"
               hint="A request becomes a job when your bid is accepted."
-              action={<Button title="See the request" variant="outline" small onPress={() => navigation.navigate("OperatorRequest", { id })} />}
+              action={
+                <Button
+                  title="See the request"
+                  variant="outline"
+                  small
+                  onPress={() => navigation.navigate("OperatorRequest", { id })}
+                />
+              }
             />
           </Screen>
         )

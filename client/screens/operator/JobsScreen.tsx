@@ -20,7 +20,9 @@ function NextUp({ job }: { job: Job }): ReactElement {
   if (refusal?.late || !nextStep(request)) {
     return (
       <Text variant="small" color={refusal ? "danger" : "muted"}>
-        {refusal ? "A step was refused. Open the job to put it right." : `${plural(pending.length, "step")} will be sent as soon as you have signal.`}
+        {refusal
+          ? "A step was refused. Open the job to put it right."
+          : `${plural(pending.length, "step")} will be sent as soon as you have signal.`}
       </Text>
     );
   }
@@ -56,7 +58,11 @@ export function JobsScreen(): ReactElement {
         )
       }
       renderItem={(job) => (
-        <RequestCard request={job.request} pill={pillOf(job)} onPress={() => navigation.navigate("JobRun", { id: job.request.id })}>
+        <RequestCard
+          request={job.request}
+          pill={pillOf(job)}
+          onPress={() => navigation.navigate("JobRun", { id: job.request.id })}
+        >
           <Divider />
           <NextUp job={job} />
         </RequestCard>
@@ -66,7 +72,14 @@ export function JobsScreen(): ReactElement {
           icon="truck"
           title="No jobs under way"
           hint="When a bid of yours is accepted, the job appears here. Finished jobs are under Metrics."
-          action={<Button title="Find requests" variant="outline" small onPress={() => navigation.navigate("Marketplace")} />}
+          action={
+            <Button
+              title="Find requests"
+              variant="outline"
+              small
+              onPress={() => navigation.navigate("Marketplace")}
+            />
+          }
         />
       }
     />

@@ -10,3 +10,8 @@ export function openDirections(destination: string): Promise<void> {
     }),
   );
 }
+
+export function callPhone(phone: string): void {
+  // A tablet has no dialler, and the number is on the screen.
+  Linking.openURL(`tel:${phone}`).catch(() => undefined);
+}
