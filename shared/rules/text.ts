@@ -19,7 +19,12 @@ export function text(max: number, missing: string): z.ZodString {
 }
 
 /** The same, where leaving it out or blank means null. */
-export function optionalText(max: number): z.ZodType<string | null, string | null | undefined> {
+export function optionalText(
+  max: number,
+): z.ZodPipe<
+  z.ZodOptional<z.ZodNullable<z.ZodString>>,
+  z.ZodTransform<string | null, string | null | undefined>
+> {
   return boundedText(max, "This must be text.")
     .nullish()
     .transform((value) => value || null);

@@ -47,7 +47,7 @@ function Refused({ job, move }: { job: JobRun; move: QueuedMove }): ReactElement
   // A code that was wrong a moment ago is answered under its boxes.
   return refusal?.late ? (
     <Notice tone="danger" title={`The ${LIFECYCLE[step].code} code ${spelled(code)} was refused.`}>
-      {`${refusal.message} Call for the right one and enter it below.${kept}`}
+      {`${move.locked_until ? "" : `${refusal.message} `}Call for the right one and enter it below.${kept}`}
     </Notice>
   ) : null;
 }

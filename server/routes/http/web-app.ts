@@ -13,8 +13,7 @@ export function securityHeaders(mapTileUrl: string | null): RequestHandler {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
-        // The QR decoder is WebAssembly.
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "data:", "blob:", ...(tiles ? [tiles] : [])],
         connectSrc: ["'self'", "data:", "blob:"],
