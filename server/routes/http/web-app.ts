@@ -14,6 +14,7 @@ export function securityHeaders(mapTileUrl: string | null): RequestHandler {
       directives: {
         defaultSrc: ["'self'"],
 
+        scriptSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", "data:", "blob:", ...(tiles ? [tiles] : [])],
         connectSrc: ["'self'", "data:", "blob:"],
