@@ -39,14 +39,19 @@ export function formatTime(moment: Moment, zone: string): string {
   return wallClock(moment, zone).toISOString().slice(11, 16);
 }
 
+/** "Mon 17 Mar 2031", whatever day it is now. */
+export function formatDate(moment: Moment, zone: string): string {
+  const then = wallClock(moment, zone);
+  return `${WEEKDAYS[then.getUTCDay()]} ${then.getUTCDate()} ${MONTHS[then.getUTCMonth()]} ${then.getUTCFullYear()}`;
+}
+
 /** "today", "tomorrow", "Thu" for the coming week, else "Tue 5 Jan", with the year if it is another. */
 export function formatDay(moment: Moment, zone: string, now: number): string {
   const then = wallClock(moment, zone);
   const today = wallClock(now, zone);
   const ahead = Math.floor(then.getTime() / DAY) - Math.floor(today.getTime() / DAY);
   const weekday = `${WEEKDAYS[then.getUTCDay()]}`;
-  const year = then.getUTCFullYear() === today.getUTCFullYear() ? "" : ` ${then.getUTCFullYear()}`;
-  const date = `${weekday} ${then.getUTCDate()} ${MONTHS[then.getUTCMonth()]}${year}`;
+  const date = formatDate(moment, zone).replace(` ${today.getUTCFullYear()}`, "");
   return NEAR_DAYS[ahead] ?? (ahead > 0 && ahead < 7 ? weekday : date);
 }
 

@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { routes } from "@shared/contract";
 import type { Metrics } from "@shared/contract/metrics";
 import type { Input, Output } from "@shared/contract/route";
@@ -9,9 +9,9 @@ import { DECIMAL_MARK } from "@/domain/format";
 import { api, apiBytes } from "@/lib/api";
 import { keys } from "@/lib/query-keys";
 import { offerCsv, offerPdf } from "@/platform/files";
+import { useDownload, type Download } from "./useDownload";
 import { useNow } from "./useNow";
 import { usePagedList, type PagedList } from "./usePagedList";
-import { useToast } from "./useToast";
 
 const HISTORY_PAGE = 50;
 
@@ -55,20 +55,6 @@ export function useFigureRows(
   query: Input<typeof routes.listFigureRows, "query">,
 ): PagedList<typeof routes.listFigureRows> {
   return usePagedList(keys.lists, routes.listFigureRows, { query: { ...query, limit: HISTORY_PAGE } });
-}
-
-interface Download {
-  start: () => void;
-  isPending: boolean;
-}
-
-function useDownload(failure: string, download: () => Promise<void>): Download {
-  const toast = useToast();
-  const { mutate, isPending } = useMutation({
-    mutationFn: download,
-    onError: ({ message }) => toast.show(failure, { body: message, tone: "danger" }),
-  });
-  return { start: () => mutate(), isPending };
 }
 
 export function useExport(query: HistoryQuery): Download {

@@ -1,4 +1,5 @@
 import { EditRequestScreen } from "@/screens/vendor/EditRequestScreen";
+import { ImportScreen } from "@/screens/vendor/ImportScreen";
 import { PostScreen } from "@/screens/vendor/PostScreen";
 import { RequestsScreen } from "@/screens/vendor/RequestsScreen";
 import { TrackingScreen } from "@/screens/vendor/TrackingScreen";
@@ -9,7 +10,14 @@ import type { ScreenMap } from "./screen-map";
 export const VENDOR_SCREENS: ScreenMap = {
   tabs: [
     { name: "Requests", path: "requests", title: "Requests", icon: "list", component: RequestsScreen },
-    { name: "Post", path: "post", title: "Post a request", label: "Post", icon: "plus-circle", component: PostScreen },
+    {
+      name: "Post",
+      path: "post",
+      title: "Post a request",
+      label: "Post",
+      icon: "plus-circle",
+      component: PostScreen,
+    },
     ...COMMON_SCREENS.tabs,
   ],
   stack: [
@@ -18,7 +26,7 @@ export const VENDOR_SCREENS: ScreenMap = {
 
     { name: "EditRequest", path: "requests/:id/edit", title: "Edit request", component: EditRequestScreen },
 
-    // { name: "Import", path: "import", title: "Import requests", component: ImportScreen },
+    { name: "Import", path: "import", title: "Import requests", component: ImportScreen },
     ...COMMON_SCREENS.stack,
   ],
 };

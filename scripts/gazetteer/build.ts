@@ -46,7 +46,13 @@ function nameTable(names: Names): { text: Buffer; starts: Buffer; values: Buffer
   };
 }
 
-function listRegions(): Omit<Lists, "zones"> & { rows: Map<string, number>; names: Names } {
+/** GeoNames' codes for a town's county, state and country. */
+function regionCodes({ countryCode: country, admin1Code: state, admin2Code: county }: Source): string[] {
+  return [`${country}.${state}.${county}`, `${country}.${state}`, country];
+}
+
+/** The regions that hold any of the towns. */
+function listRegions(towns: Source[]): Omit<Lists, "zones"> & { rows: Map<string, number>; names: Names } {
   const regions: Lists["regions"] = [];
   const countries: Lists["countries"] = {};
   const rows = new Map<string, number>();
@@ -61,19 +67,20 @@ function listRegions(): Omit<Lists, "zones"> & { rows: Map<string, number>; name
     const row = add(iso2, name, [iso2, iso3, native, ...countryNames(iso2), ...regionNames(iso2, name)]);
     countries[row] = { code: iso2, currency: currency[0] ?? "USD" };
   }
+  const used = new Set(towns.flatMap(regionCodes));
   for (const { code, name } of [...states, ...counties]) {
     const hasParent = rows.has(code.slice(0, code.lastIndexOf(".")));
-    if (hasParent) add(code, plainName(name), regionNames(code, name));
+    if (hasParent && used.has(code)) add(code, plainName(name), regionNames(code, name));
   }
   return { regions, countries, rows, names };
 }
 
 /** Packs GeoNames' towns into the one file that the server reads. */
 export async function buildGazetteer(): Promise<void> {
-  const { regions, countries, rows, names: regionKeys } = listRegions();
   const towns = readTowns()
-    .filter((town) => rows.has(town.countryCode) && !GONE.has(town.featureCode))
+    .filter((town) => !GONE.has(town.featureCode))
     .sort((a, b) => b.population - a.population);
+  const { regions, countries, rows, names: regionKeys } = listRegions(towns);
 
   const zones = [...new Set(towns.map((town) => town.timezone))];
   const tree = new KDBush(towns.length, 16, Float32Array);
@@ -89,8 +96,8 @@ export async function buildGazetteer(): Promise<void> {
   });
 
   const column = (value: (town: Source) => number): Buffer => numbers(towns.map(value));
-  const regionOf = ({ countryCode: country, admin1Code: state, admin2Code: county }: Source): number =>
-    rows.get(`${country}.${state}.${county}`) ?? rows.get(`${country}.${state}`) ?? rows.get(country) ?? -1;
+  const regionOf = (town: Source): number =>
+    regionCodes(town).flatMap((code) => rows.get(code) ?? [])[0] ?? -1;
   const names = joinText(towns.map((town) => town.name));
   const [townTable, regionTable] = [nameTable(townNames), nameTable(regionKeys)];
   const file = joinSections({

@@ -65,11 +65,11 @@ const COUNTY_BOROUGHS: Record<string, string> = {
 };
 
 const TITLE =
-  /^((City and |Royal |Metropolitan )?Borough|City|State|District|County|Province|Provincia|Província|Département|Departamento|Landkreis|Kreis|Gemeente|Powiat)( (of|de|di|du|da|do|des))? | (County|Parish|Province|Region|State|District|Oblast|Prefecture|Municipality|Kommune?|Shi|Sheng)$/g;
+  /^((City and |Royal |Metropolitan )?Borough|City|State|District|County|Province|Provincia|Província|Département|Departamento|Regierungsbezirk|Landkreis|Kreis|Gemeente|Powiat)( (of|de|di|du|da|do|des))? | (County|Parish|Province|Region|State|District|Oblast|Prefecture|Municipality|Kommune?|Shi|Sheng)$/g;
 
 /** "City and Borough of Leeds" is "Leeds". */
 export function plainName(name: string): string {
-  return name.replace(TITLE, "");
+  return name === "District of Columbia" ? name : name.replace(TITLE, "");
 }
 
 export function countryNames(code: string): string[] {

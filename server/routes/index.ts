@@ -2,6 +2,7 @@ import { accountRoutes } from "./accounts";
 import { bidRoutes } from "./bids";
 import { geoRoutes } from "./geo";
 import type { RouteKit } from "./http/registry";
+import { importRoutes } from "./imports";
 import { jobRoutes } from "./jobs";
 import { notificationRoutes } from "./notifications";
 import { photoRoutes } from "./photos";
@@ -18,6 +19,7 @@ export const ROUTE_MODULES: ((kit: RouteKit) => void)[] = [
   geoRoutes,
   postingAidRoutes,
   photoRoutes,
+  importRoutes,
   accountRoutes,
   serviceRoutes,
 ];

@@ -1,6 +1,7 @@
 import { accountRoutes } from "./account";
 import { bidRoutes } from "./bids";
 import { geoRoutes } from "./geo";
+import { importRoutes } from "./imports";
 import { jobRoutes } from "./jobs";
 import { metricRoutes } from "./metrics";
 import { notificationRoutes } from "./notifications";
@@ -14,6 +15,7 @@ export const routes = {
   ...accountRoutes,
   ...geoRoutes,
   ...photoRoutes,
+  ...importRoutes,
   ...requestRoutes,
   ...postingRoutes,
   ...bidRoutes,

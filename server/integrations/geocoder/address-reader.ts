@@ -1,21 +1,19 @@
 import { metresBetween, type Point } from "@shared/rules/distance";
+import { CITY, isBelievable, isLikely, isLocal, pull, type Evidence, type Spelling } from "./belief";
 import type { Gazetteer } from "./gazetteer";
 import { unpackName } from "./gazetteer-file";
 import { endsPart, spansOf, type Span } from "./spans";
 import { fitOf, readTail, type Tail } from "./tail";
-import { isCommonWord, isPostcode, splitWords, type Word } from "./words";
+import { hasDigit, isCommonWord, isPostcode, splitWords, type Word } from "./words";
 
-/** A town this near the base city comes before any of its name further off, however large. */
-const LOCAL_KM = 50;
-const REGIONAL_KM = 500;
-const CITY = 100_000;
-const TOWN = 10_000;
 const SHORTEST_TYPO = 4;
 const LONGEST_TYPO = 30;
 /** In a shorter word, another first letter makes another word: "Work" is not a slip for "York". */
 const SHORTEST_WITH_FIRST_LETTER_TYPO = 6;
 
-type Spelling = "exact" | "typo" | "begun";
+/** Other names are many, and by their first letters alone they would crowd out towns' own. */
+const SHORTEST_BEGUN_ALIAS = 4;
+const NOT_ASCII = /[^ -~’]/;
 
 export interface Match {
   town: number;
@@ -25,7 +23,6 @@ export interface Match {
   end: number;
   /** The text names this town and nothing within it. */
   townOnly: boolean;
-  /** A place that this writer could well mean: near them, large, or named with its region. */
   isLikely: boolean;
   /** Compared in order; the higher wins. */
   rank: number[];
@@ -61,11 +58,13 @@ export class AddressReader {
   /** The same, but with one typo forgiven when nothing convincing is spelled right. */
   forgiving(): Match[] {
     const exact = this.exact();
-    const [isLikely, isComplete] = exact[0]?.rank ?? [];
-    if (isLikely && isComplete) return exact;
+    const [isConvincing, isLast, standsAlone] = exact[0]?.rank ?? [];
+    if (isConvincing && isLast && standsAlone) return exact;
     const typos = this.spans
       .filter(({ key }) => key.length >= SHORTEST_TYPO && key.length <= LONGEST_TYPO && !isCommonWord(key))
       .filter((span) => this.tailAfter(span).isComplete && (span.standsAlone || span.to - span.from === 1))
+      // "Leeds, France" has the wrong country, not a slip for Leers.
+      .filter(({ key }) => !this.namesCity(key))
       .flatMap((span) => {
         const kept = span.key.length < SHORTEST_WITH_FIRST_LETTER_TYPO ? 1 : 0;
         return this.match(span, "typo", this.gazetteer.townNames.oneEditFrom(span.key, kept));
@@ -83,75 +82,84 @@ export class AddressReader {
 
   /** Two letters begin some ten thousand names, too many to weigh in full. */
   private strongest(prefix: string, count: number): number[] {
-    const best: { name: number; pull: number }[] = [];
+    const takesAliases = prefix.length >= SHORTEST_BEGUN_ALIAS || NOT_ASCII.test(prefix);
+    const best: { name: number; strength: number }[] = [];
     for (const name of this.gazetteer.townNames.startingWith(prefix)) {
       const { town, isAlias } = unpackName(name);
-      if (isAlias && this.gazetteer.population(town) < CITY) continue;
-      const pull = this.pull(town, this.kmTo(town), isAlias);
-      if (pull <= (best[count - 1]?.pull ?? 0)) continue;
-      const at = best.findIndex((other) => other.pull < pull);
-      best.splice(at < 0 ? best.length : at, 0, { name, pull });
+      const population = this.gazetteer.population(town);
+      if (isAlias && (population < CITY || !takesAliases)) continue;
+      const strength = pull({ population, km: this.kmTo(town), isAlias });
+      if (strength <= (best[count - 1]?.strength ?? 0)) continue;
+      const at = best.findIndex((other) => other.strength < strength);
+      best.splice(at < 0 ? best.length : at, 0, { name, strength });
       best.length = Math.min(best.length, count);
     }
     return best.map(({ name }) => name);
+  }
+
+  private namesCity(key: string): boolean {
+    return this.gazetteer.townNames
+      .exactly(key)
+      .map(unpackName)
+      .some(({ town, isAlias }) => !isAlias && this.gazetteer.population(town) >= CITY);
+  }
+
+  private evidenceFor(span: Span, spelling: Spelling): Evidence {
+    const { words } = this;
+    return {
+      spelling,
+      letters: span.key.length,
+      standsAlone: span.standsAlone,
+      endsPart: endsPart(words, span),
+      isLast: this.tailAfter(span).isComplete,
+      isCommonWord: isCommonWord(span.key),
+      followsNumber: words
+        .slice(0, span.from)
+        .some((word) => word.part === words[span.from]?.part && hasDigit(word)),
+    };
   }
 
   private match(span: Span, spelling: Spelling, names: number[]): Match[] {
     if (names.length === 0) return [];
     const { gazetteer, words } = this;
     const tail = this.tailAfter(span);
-    const standsAlone = span.standsAlone;
-    if (!endsPart(words, span) && !tail.startsKnown) return [];
-    if (!tail.isComplete && !standsAlone) return [];
+    const evidence = this.evidenceFor(span, spelling);
+    if (!(evidence.endsPart || tail.startsKnown) || !(evidence.standsAlone || evidence.isLast)) return [];
     const [start, end] = [words[span.from]?.start ?? 0, words[span.to - 1]?.end ?? 0];
-    const hasAccents = /[^ -~’]/.test(this.text.slice(start, end));
-    const isRegion = gazetteer.regionNames.exactly(span.key).some((row) => gazetteer.lineOf(row).length < 3);
+    const hasAccents = NOT_ASCII.test(this.text.slice(start, end));
     const townOnly =
-      tail.isComplete && words.slice(0, span.from).every((word, at) => isPostcode(word, words[at - 1]));
+      evidence.isLast && words.slice(0, span.from).every((word, at) => isPostcode(word, words[at - 1]));
 
-    return names.flatMap((name) => {
-      const { town, isAlias } = unpackName(name);
+    const regions = gazetteer.regionNames.exactly(span.key).filter((row) => gazetteer.lineOf(row).length < 3);
+
+    const towns = names.map(unpackName).flatMap(({ town, isAlias }) => {
       const fit = fitOf(gazetteer, town, tail);
-      if (fit === "elsewhere") return [];
-      const km = this.kmTo(town);
-      const population = gazetteer.population(town);
-      const isPlaced = fit !== "unsaid";
-      const isLocal = km <= LOCAL_KM;
-      const isNotable = population >= CITY || (population >= TOWN && km <= REGIONAL_KM);
-      const isLikely = isPlaced || isNotable || km <= REGIONAL_KM;
-
-      // The weaker the text's evidence, the better known the town must be.
-      if (spelling === "typo" && (isAlias ? population < CITY : !isPlaced && !isLocal && !isNotable))
-        return [];
-      if (spelling === "exact") {
-        if (isCommonWord(span.key) && (!standsAlone || isAlias || !(isPlaced || isLocal))) return [];
-        if (!standsAlone && !isPlaced && !isLocal && !isNotable) return [];
-        if (!isLikely && (!tail.isComplete || isRegion || (isAlias && population < TOWN))) return [];
-        if (!endsPart(words, span) && !isPlaced && !isNotable) return [];
-      }
-
-      // "Münster" with its umlaut typed is not Munster.
-      const isOwnName = !isAlias && (!hasAccents || /[^ -~]/.test(gazetteer.name(town)));
-      const rank = [
-        isLikely,
-        tail.isComplete,
-        standsAlone,
-        spelling !== "typo",
-        -span.from,
-        fit === "inside",
-        span.to,
-        spelling === "exact" && isLocal && isOwnName && !gazetteer.isDistrict(town),
-        this.pull(town, km, !isOwnName),
-      ].map(Number);
-      return { town, spelling, start, end, townOnly, isLikely, rank };
+      const candidate = {
+        population: gazetteer.population(town),
+        km: this.kmTo(town),
+        isAlias,
+        isPlaced: fit !== "unsaid",
+        isNamedAfterRegion:
+          regions.length > 0 && !gazetteer.regionsOf(town).some((row) => regions.includes(row)),
+      };
+      if (fit === "elsewhere" || !isBelievable(evidence, candidate)) return [];
+      // "Münster" with its umlaut typed is not Munster's own name.
+      candidate.isAlias ||= hasAccents && !NOT_ASCII.test(gazetteer.name(town));
+      return { town, fit, candidate };
     });
-  }
-
-  /** Size over distance squared, as trade between towns goes. */
-  private pull(town: number, km: number, isAlias: boolean): number {
-    const population = this.gazetteer.population(town) + 100;
-    const weight = !isAlias ? 1 : population >= CITY ? 0.3 : 0.03;
-    return (weight * population) / (this.near ? (km + 20) ** 2 : 1);
+    // First which words are the town's name, then which town of that name.
+    const ofWords = [
+      towns.some(({ candidate }) => isLikely(candidate)),
+      evidence.isLast,
+      span.standsAlone,
+      spelling !== "typo",
+      -span.from,
+    ];
+    return towns.map(({ town, fit, candidate }) => {
+      const isNextDoor = spelling === "exact" && isLocal(candidate) && !gazetteer.isDistrict(town);
+      const rank = [...ofWords, span.to, fit === "inside", isNextDoor, pull(candidate)].map(Number);
+      return { town, spelling, start, end, townOnly, isLikely: isLikely(candidate), rank };
+    });
   }
 
   private kmTo(town: number): number {

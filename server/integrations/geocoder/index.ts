@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { MapBounds, MapTown, Place as PlaceView } from "@shared/contract/geo";
 import { metresBetween, townRadiusMetres, type Point } from "@shared/rules/distance";
 import { plusCodeTown, readPin } from "@shared/rules/pin";
+import type { Reading } from "@shared/rules/problems";
 import { AddressReader, type Match } from "./address-reader";
 import { Gazetteer, type Town } from "./gazetteer";
 import { GAZETTEER_PATH } from "./gazetteer-file";
@@ -45,6 +46,14 @@ export class Geocoder {
       });
   }
 
+  /** Like the shared `readPin`, but it also finds the town written beside a short plus code. */
+  readPin(typed: string, near?: Point): Reading<Point> | null {
+    const named = plusCodeTown(typed);
+    if (!named) return readPin(typed, near);
+    const [match] = new AddressReader(this.gazetteer, named, near).forgiving();
+    return readPin(typed, match && this.gazetteer.point(match.town));
+  }
+
   nearest(point: Point): Town {
     return this.gazetteer.describe(this.townAt(point));
   }
@@ -71,9 +80,7 @@ export class Geocoder {
 
   /** Coordinates, a map link or a plus code, typed where an address was asked for. */
   private pinned(address: string, near?: Point): Place | null {
-    const named = plusCodeTown(address);
-    const [match] = named ? new AddressReader(this.gazetteer, named, near).forgiving() : [];
-    const pin = readPin(address, named ? match && this.gazetteer.point(match.town) : near)?.value;
+    const pin = this.readPin(address, near)?.value;
     if (!pin) return null;
     const place = this.place(address.trim(), { town: this.townAt(pin), townOnly: false });
     return { ...place, ...pin, precision: "exact" };

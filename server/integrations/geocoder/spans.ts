@@ -1,4 +1,4 @@
-import { endsStreet, hasDigit, isPostcode, isUnspaced, opensStreet, type Word } from "./words";
+import { endsStreet, hasDigit, isEastAsian, isPostcode, meansTown, opensStreet, type Word } from "./words";
 
 const LONGEST_NAME_WORDS = 7;
 /** Towns stand near one end of an address, which bounds the work on a very long one. */
@@ -16,7 +16,7 @@ export interface Span {
 
 function standsAlone(words: Word[], from: number): boolean {
   const [first, word, before] = [words[0], words[from], words[from - 1]];
-  if (!before || before.part !== word?.part || endsStreet(before)) return true;
+  if (!before || before.part !== word?.part || endsStreet(before) || meansTown(before)) return true;
   if (!isPostcode(before, words[from - 2])) return false;
   // A number that opens the address is a house's, as in "12 Victoria", unless it is as long as a postcode.
   return (
@@ -57,6 +57,6 @@ export function spansOf(words: Word[]): Span[] {
 /** Nothing but a postcode follows the span in its part of the address. */
 export function endsPart(words: Word[], { to }: Span): boolean {
   const last = words[to - 1];
-  if (last && isUnspaced(last)) return true;
+  if (last && isEastAsian(last)) return true;
   return words.every((word, at) => at < to || word.part !== last?.part || isPostcode(word, words[at - 1]));
 }

@@ -36,16 +36,18 @@ export function keyOf(name: string): string {
     .replace(UNSPELLED, "");
 }
 
+/** Chinese and Japanese have no spaces, so each of their characters counts as a word. */
 const UNSPACED = String.raw`\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー`;
-const UNSPACED_WORD = new RegExp(`^[${UNSPACED}]`, "u");
 const WORD_OR_BREAK = new RegExp(
   String.raw`([,;|\n\t،，、]|\s[-–—/]\s)|[${UNSPACED}]\p{M}*|(?:(?![${UNSPACED}])[\p{L}\p{N}\p{M}'’])+`,
   "gu",
 );
 
-/** Chinese and Japanese have no spaces, so each of their characters counts as a word. */
-export function isUnspaced(word: Word): boolean {
-  return UNSPACED_WORD.test(word.key);
+const EAST_ASIAN = new RegExp(String.raw`^[${UNSPACED}\p{sc=Hangul}]`, "u");
+
+/** Addresses in these scripts start with the town and run on with no comma. */
+export function isEastAsian(word: Word): boolean {
+  return EAST_ASIAN.test(word.key);
 }
 
 export function splitWords(text: string): Word[] {
@@ -89,6 +91,11 @@ export function opensStreet({ key }: Word): boolean {
 /** An everyday word of addresses, which alone is poor evidence of a town. */
 export function isCommonWord(key: string): boolean {
   return SPOTS.has(key) || STREET_ENDINGS.has(key) || STREET_OPENINGS.has(key);
+}
+
+/** "Town of", as Russian and Ukrainian addresses abbreviate it. */
+export function meansTown({ key }: Word): boolean {
+  return ["г", "город", "м"].includes(key);
 }
 
 export function hasDigit({ key }: Word): boolean {

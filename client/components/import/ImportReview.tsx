@@ -1,0 +1,151 @@
+import { useState, type ReactElement } from "react";
+import type { ImportRow } from "@shared/contract/imports";
+import { Button, Chips, ConfirmDialog, EmptyState, Icon, List, Row, Screen, Stack, Text } from "@/components";
+import { useProfile } from "@/contexts/SessionContext";
+import { missingFromRows } from "@/domain/import-rows";
+import { NO_TIMES } from "@/domain/time-presets";
+import { useImport } from "@/hooks/useImport";
+import { useAddressBook } from "@/hooks/usePostingAids";
+import type { Spreadsheet } from "@/platform/spreadsheets";
+import { FileChoices } from "./FileChoices";
+import { defaultCells, DefaultPickup, DefaultTimes, pickupAt, type Pickup } from "./ImportDefaults";
+import { PostRows } from "./PostRows";
+import { RowCard } from "./RowCard";
+import { RowSheet } from "./RowSheet";
+
+interface Props {
+  file: Spreadsheet;
+  onFixed: () => void;
+  /** Goes back to choosing a file. */
+  onClose: () => void;
+  /** Nothing is left to post. */
+  onDone: () => void;
+}
+
+/** Every row of a file as it was understood, to fix, leave out and post. */
+export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactElement {
+  const { pickups } = useAddressBook();
+  const [chosenPickup, setPickup] = useState<Pickup>();
+  const [times, setTimes] = useState(NO_TIMES);
+  const pickup = chosenPickup ?? pickupAt(pickups[0]);
+  const { query, isCurrent, options, choose, fix, stateOf, want, recheck } = useImport(
+    file,
+    defaultCells(pickup, times, useProfile().time_zone),
+  );
+  const [filter, setFilter] = useState<"all" | "check">("all");
+  const [editing, setEditing] = useState<ImportRow>();
+  const [closing, setClosing] = useState(false);
+
+  const rows = query.data?.rows ?? [];
+  const missing = missingFromRows(rows);
+  const requests = rows.flatMap((row) => (stateOf(row) === "ready" && row.request) || []);
+  const faulty = rows.filter((row) => stateOf(row) === "faulty");
+  const toCheck = rows.filter(
+    (row) => stateOf(row) !== "left_out" && (!row.request || row.warnings.length > 0),
+  );
+
+  // A refusal that the choices did not cause is the file's own.
+  if (query.error && !query.error.retryable && Object.keys(options).length === 0) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="alert-circle"
+          tone="danger"
+          title={`${file.name} cannot be imported`}
+          hint={query.error.message}
+          action={<Button title="Start again" variant="outline" small onPress={onClose} />}
+        />
+      </Screen>
+    );
+  }
+
+  const header = (
+    <>
+      <Row>
+        <Icon name="file-text" color="muted" />
+        <Stack grow>
+          <Text variant="strong" numberOfLines={1}>
+            {file.name}
+          </Text>
+        </Stack>
+        <Button
+          title="Start again"
+          variant="plain"
+          small
+          onPress={() => (options.fixes ? setClosing(true) : onClose())}
+        />
+      </Row>
+      {query.data && <FileChoices preview={query.data} onChoose={choose} />}
+      {missing.pickup && <DefaultPickup value={pickup} known={pickups} onChange={setPickup} />}
+      {missing.times && <DefaultTimes value={times} onChange={setTimes} />}
+      {query.data && (
+        <Chips
+          label="Rows to show"
+          options={[
+            { value: "all", label: `All rows · ${rows.length}` },
+            { value: "check", label: `To check · ${toCheck.length}` },
+          ]}
+          value={filter}
+          onChange={setFilter}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Stack gap="none" grow>
+      <List
+        query={{ ...query, refetch: async () => recheck() }}
+        header={header}
+        items={filter === "all" ? rows : toCheck}
+        keyOf={({ line }) => String(line)}
+        extraData={stateOf}
+        renderItem={(row) => (
+          <RowCard
+            row={row}
+            state={stateOf(row)}
+            onEdit={() => setEditing(row)}
+            onWant={(wanted) => want(row.line, wanted)}
+          />
+        )}
+        empty={
+          <EmptyState icon="check" title={rows.length > 0 ? "Nothing to check" : "This sheet has no rows"} />
+        }
+      />
+      <PostRows
+        requests={requests}
+        faulty={faulty.length}
+        busy={!isCurrent && !query.error}
+        onPosted={() => {
+          if (faulty.length === 0) return onDone();
+          setFilter("check");
+          recheck();
+        }}
+        onRefused={() => {
+          setFilter("check");
+          recheck();
+        }}
+      />
+      {editing && (
+        <RowSheet
+          row={editing}
+          onSave={(cells) => {
+            fix(editing.line, cells);
+            onFixed();
+            setEditing(undefined);
+          }}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+      <ConfirmDialog
+        visible={closing}
+        title="Discard your fixes?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        danger
+        onConfirm={onClose}
+        onCancel={() => setClosing(false)}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,56 @@
+import { CELL_LENGTH, IMPORT_COLUMNS } from "@shared/rules/import";
+import { LIMITS } from "@shared/rules/limits";
+
+/** A workbook's numbers stay numbers, since no decimal mark applies to them. Its dates become ISO text. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  /** As a spreadsheet program numbers it. */
+  line: number;
+  cells: Cell[];
+}
+
+/** The rows that hold anything. */
+export interface Sheet {
+  name: string;
+  rows: SheetRow[];
+  /** It went on past the rows given. */
+  isCut: boolean;
+}
+
+/** Why a file cannot be read, in words for the Vendor. */
+export class UnreadableFile extends Error {
+  constructor(
+    readonly kind: "invalid" | "too_large",
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Titles, headings and totals stand around the rows that count. */
+export const MOST_ROWS = LIMITS.batchRows + 100;
+
+/** Exports wrap text as ="…", or put an apostrophe first, to keep a spreadsheet from calculating it. */
+const GUARDED = /^="(.*)"$|^'([=+\-@\d].*)$/s;
+const INVISIBLE = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
+
+function cleanText(text: string): string {
+  return text
+    .slice(0, CELL_LENGTH)
+    .replace(INVISIBLE, "")
+    .replace(/\r\n?/g, "\n")
+    .replace(/[^\S\n]+/g, " ")
+    .trim()
+    .replace(GUARDED, "$1$2")
+    .normalize("NFC")
+    .slice(0, CELL_LENGTH);
+}
+
+/** The row with its text tidied, or null if it holds nothing. */
+export function sheetRow(line: number, raw: Cell[]): SheetRow | null {
+  const cells = raw
+    .slice(0, IMPORT_COLUMNS)
+    .map((cell) => (cell && typeof cell === "string" ? cleanText(cell) : cell));
+  return cells.some((cell) => cell !== "") ? { line, cells } : null;
+}
