@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react
 import { routes } from "@shared/contract";
 import type { Metrics } from "@shared/contract/metrics";
 import type { Input, Output } from "@shared/contract/route";
-import { dateAt, periodOf, type PeriodChoice } from "@shared/rules/periods";
+import { dateAt, exportName, periodOf, type PeriodChoice } from "@shared/rules/periods";
 import { MINUTE } from "@shared/rules/time";
 import { useProfile } from "@/contexts/SessionContext";
 import { DECIMAL_MARK } from "@/domain/format";
@@ -58,10 +58,10 @@ export function useFigureRows(
 }
 
 export function useExport(query: HistoryQuery): Download {
-  const { from, to } = periodOf(query, useToday());
+  const name = exportName(periodOf(query, useToday()));
   return useDownload("The export failed", async () => {
     const file = await apiBytes(routes.exportHistory, { query: { ...query, decimal_mark: DECIMAL_MARK } });
-    await offerCsv(`history-${from}-to-${to}`, file);
+    await offerCsv(name, file);
   });
 }
 

@@ -4,6 +4,7 @@ import { geoRoutes } from "./geo";
 import type { RouteKit } from "./http/registry";
 import { importRoutes } from "./imports";
 import { jobRoutes } from "./jobs";
+import { metricRoutes } from "./metrics";
 import { notificationRoutes } from "./notifications";
 import { photoRoutes } from "./photos";
 import { postingAidRoutes } from "./posting-aids";
@@ -15,6 +16,7 @@ export const ROUTE_MODULES: ((kit: RouteKit) => void)[] = [
   requestRoutes,
   bidRoutes,
   jobRoutes,
+  metricRoutes,
   notificationRoutes,
   geoRoutes,
   postingAidRoutes,

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, sql, type SQL } from "drizzle-orm";
+import { and, count, desc, eq, gt, sql, type AnyColumn, type SQL } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Bid, Rating } from "@shared/contract/views";
 import type { Role, Status } from "@shared/rules/lifecycle";
@@ -168,15 +168,18 @@ export function findFullRows(db: Db, ids: string[]): Promise<FullRow[]> {
     .orderBy(requests.id);
 }
 
-function ownedBy(role: Role): SQL {
+export function ownedBy(role: Role): SQL {
   return eq(requests[`${role}_id`], slot("viewer"));
+}
+
+export function otherPartyOf(role: Role): AnyColumn {
+  return role === "vendor" ? requests.operator_id : requests.vendor_id;
 }
 
 /** Whether the folded `q` parameter is null, or is in the request or in the other party's names. */
 export function matchesSearch(role: Role): SQL {
-  const otherParty = role === "vendor" ? requests.operator_id : requests.vendor_id;
   return sql`(${slot("q")}::text is null or strpos(${requests.search_text}, ${slot("q")}) > 0 or coalesce(
-    (select strpos(other.search_text, ${slot("q")}) > 0 from profiles other where other.id = ${otherParty}), false))`;
+    (select strpos(other.search_text, ${slot("q")}) > 0 from profiles other where other.id = ${otherPartyOf(role)}), false))`;
 }
 
 export interface ListFilter {

@@ -95,8 +95,10 @@ export const FIGURES = {
 export type Figure = (typeof FIGURES)[keyof typeof FIGURES][number];
 export const ALL_FIGURES = [...new Set<Figure>([...FIGURES.vendor, ...FIGURES.operator])];
 
+/** In each kind of row, `at` is the time that puts it in the period. */
 export const JobRow = z.object({
   id,
+  at: time,
   reference: z.string(),
   status: z.enum(STATUSES),
   description: z.string(),
@@ -114,9 +116,8 @@ export type JobRow = z.output<typeof JobRow>;
 
 const ofRequest = { id, request_id: id, reference: z.string(), at: time };
 
-/** `at` is the time that puts the row in the period. */
 export const FigureRow = z.discriminatedUnion("kind", [
-  JobRow.extend({ kind: z.literal("job"), at: time }),
+  JobRow.extend({ kind: z.literal("job") }),
   z.object({
     ...ofRequest,
     kind: z.literal("bid"),

@@ -1,5 +1,5 @@
 import { LIMITS } from "./limits";
-import { iso } from "./time";
+import { iso, MINUTE } from "./time";
 
 export const ROLES = ["vendor", "operator"] as const;
 export type Role = (typeof ROLES)[number];
@@ -97,6 +97,11 @@ export function isOverdue(request: { status: Status; deliver_by: string }, now: 
 /** How long after its deadline a delivery occurred. On time is zero or less. */
 export function lateBy(delivery: { deliver_by: string; ended_at: string }): number {
   return Date.parse(delivery.ended_at) - Date.parse(delivery.deliver_by);
+}
+
+/** Rounded up, so that only a delivery on time has none. */
+export function minutesLate(delivery: { deliver_by: string; ended_at: string }): number {
+  return Math.max(0, Math.ceil(lateBy(delivery) / MINUTE));
 }
 
 export function wasRecordedOffline(event: { at: string; occurred_at: string }): boolean {

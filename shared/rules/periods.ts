@@ -126,3 +126,8 @@ export function weeksOf(period: DateRange): Week[] {
   }
   return weeks;
 }
+
+/** The name of a period's exported history, less its extension. */
+export function exportName({ from, to }: DateRange): string {
+  return `history-${from}-to-${to}`;
+}

@@ -50,13 +50,12 @@ function Lines({ title, amount, at, details, look, onPress }: LinesProps): React
 
 interface JobProps {
   job: JobRow;
-  at: string;
   /** Shows the agreed price of a job that was not delivered too, which otherwise adds to no total. */
   priced?: boolean;
   onPress: () => void;
 }
 
-export function HistoryRow({ job, at, priced, onPress }: JobProps): ReactElement {
+export function HistoryRow({ job, priced, onPress }: JobProps): ReactElement {
   const { money } = useFormat();
   const amount = priced || job.status === "delivered" ? job.agreed_amount : null;
   const look = outcomeLook(job);
@@ -65,7 +64,7 @@ export function HistoryRow({ job, at, priced, onPress }: JobProps): ReactElement
     <Lines
       title={job.description}
       amount={amount === null ? NO_FIGURE : money(amount, job.currency)}
-      at={at}
+      at={job.at}
       details={[job.dropoff_area, job.party_name, job.reference]}
       look={withReason ? { ...look, label: `${look.label}: ${job.failure_reason}` } : look}
       onPress={onPress}
@@ -78,10 +77,10 @@ export function CountedRow({
   row,
   priced,
   onPress,
-}: { row: FigureRow } & Omit<JobProps, "job" | "at">): ReactElement {
+}: { row: FigureRow } & Omit<JobProps, "job">): ReactElement {
   const { money } = useFormat();
   const shared = { at: row.at, onPress };
-  if (row.kind === "job") return <HistoryRow job={row} priced={priced} {...shared} />;
+  if (row.kind === "job") return <HistoryRow job={row} priced={priced} onPress={onPress} />;
   if (row.kind === "rating") {
     const look: Look = { label: plural(row.stars, "star"), tone: "accent" };
     return (

@@ -153,11 +153,7 @@ export function MetricsScreen(): ReactElement {
         items={history.items}
         keyOf={(job) => job.id}
         renderItem={(job) => (
-          <HistoryRow
-            job={job}
-            at={job.ended_at ?? job.deliver_by}
-            onPress={() => navigation.navigate("Record", { id: job.id })}
-          />
+          <HistoryRow job={job} onPress={() => navigation.navigate("Record", { id: job.id })} />
         )}
         header={header}
         empty={empty}
