@@ -33,9 +33,9 @@ FOR EACH ROW WHEN (
     IS DISTINCT FROM (NEW.amount, NEW.pickup_eta, NEW.delivery_eta, NEW.note)
 ) EXECUTE FUNCTION refuse_change('A bid with new terms needs a new version');
 --> statement-breakpoint
-CREATE TRIGGER end_is_final BEFORE UPDATE OF status ON requests
-FOR EACH ROW WHEN (OLD.ended_at IS NOT NULL AND OLD.status <> NEW.status)
-EXECUTE FUNCTION refuse_change('An ended request cannot be reopened');
+CREATE TRIGGER end_is_final BEFORE UPDATE OF status, ended_at, proof_photo_path, failure_reason, cancel_reason
+ON requests FOR EACH ROW WHEN (OLD.ended_at IS NOT NULL)
+EXECUTE FUNCTION refuse_change('An ended request cannot be changed');
 --> statement-breakpoint
 CREATE FUNCTION check_award() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -50,6 +50,19 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER award_matches_bid BEFORE UPDATE OF awarded_bid_id ON requests
 FOR EACH ROW WHEN (OLD.awarded_bid_id IS NULL AND NEW.awarded_bid_id IS NOT NULL) EXECUTE FUNCTION check_award();
+--> statement-breakpoint
+CREATE FUNCTION check_acceptance() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM requests WHERE id = NEW.request_id AND awarded_bid_id = NEW.id;
+  IF NOT FOUND THEN
+    RAISE EXCEPTION 'An accepted bid must have its award' USING ERRCODE = 'integrity_constraint_violation';
+  END IF;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+-- Checked at commit, because the award accepts the bid first.
+CREATE CONSTRAINT TRIGGER bid_matches_award AFTER INSERT OR UPDATE OF status ON bids DEFERRABLE INITIALLY DEFERRED
+FOR EACH ROW WHEN (NEW.status = 'accepted') EXECUTE FUNCTION check_acceptance();
 --> statement-breakpoint
 CREATE FUNCTION count_jobs() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -82,7 +82,7 @@ export function explain({ kind, note }: Pick<StatusEvent, "kind" | "note">): str
     case "code_replaced":
       return `The old ${note} code and its pass no longer work`;
     case "pickup_after_cancel":
-      return "The right pickup code came in after the cancellation. The parcel may be with the Operator";
+      return "The right pickup code came in after the cancellation. The parcel may be with the courier";
     case "replaced_code_used":
       return `The ${note} code was entered before it was replaced, and sent after. The step was refused`;
     default:

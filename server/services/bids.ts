@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { v7 as newId } from "uuid";
 import type { Bid } from "@shared/contract/views";
 import { BID_UNAVAILABLE, bidProblems, type BidFields } from "@shared/rules/bid";
@@ -8,7 +9,7 @@ import { awardBid, findBid, findPendingBid, insertBid, updateBid, type AwardRefu
 import { lockRequest, lockRequestOfBid, type RequestState } from "../storage/requests";
 import type { Viewer } from "./context";
 import { requireLive } from "./profiles";
-import { alert, announce, announceChange, announceLoss, lockAsParty, requireOpen } from "./transitions";
+import { alert, announce, announceChange, announceLoss, requireOpen } from "./transitions";
 import type { Work } from "./work";
 
 async function requireRoom(work: Work, viewer: Viewer): Promise<void> {
@@ -64,9 +65,9 @@ async function lockPendingBid(
   viewer: Viewer,
   id: string,
 ): Promise<{ request: RequestState; bid: Bid }> {
-  const request = await lockRequestOfBid(work.tx, id, viewer.id);
+  const request = await lockRequestOfBid(work.tx, id);
   const bid = request && (await findBid(work.tx, id));
-  if (!request || !bid) throw notFound("bid");
+  if (!request || bid?.operator_id !== viewer.id) throw notFound("bid");
   requireOpen(request, work.clock());
   if (bid.status !== "pending") throw new Refusal("bid_unavailable", BID_UNAVAILABLE);
   return { request, bid };
@@ -82,6 +83,8 @@ export async function editBid(
   const now = work.clock();
   requireValid(bidProblems({ ...bid, ...changes }, { now, currency: request.currency }));
   await requireRoom(work, viewer);
+  // A new version would make the Vendor confirm again what has not changed.
+  if (isDeepStrictEqual(bid, { ...bid, ...changes })) return [];
   await updateBid(work.tx, id, { ...changes, version: bid.version + 1, updated_at: iso(now) });
   announceBid(work, request, bid);
   return [];
@@ -109,14 +112,18 @@ const AWARD_REFUSALS: Record<AwardRefusal, string> = {
 
 /** Gives the request's id. */
 export async function acceptBid(work: Work, viewer: Viewer, id: string, version: number): Promise<[string]> {
+  // The time is read under the lock, so that waiting for it cannot carry an award past the close.
+  const request = await lockRequestOfBid(work.tx, id);
+  if (request?.vendor_id !== viewer.id) throw notFound("bid");
+  const now = work.clock();
   const { refusal, request_id, winner, losers } = await awardBid(work.tx, {
     id,
     version,
     vendorId: viewer.id,
-    at: iso(work.clock()),
+    at: iso(now),
   });
-  // Looks again only to say in what way it is not open.
-  if (refusal === "request_not_open") requireOpen(await lockAsParty(work, viewer, request_id), work.clock());
+  // Says in what way it is not open.
+  if (refusal === "request_not_open") requireOpen(request, now);
   if (refusal) throw new Refusal(refusal, AWARD_REFUSALS[refusal]);
   announceChange(work, { id: request_id, vendor_id: viewer.id, operator_id: winner }, true);
   alert(work, "bid_won", request_id, [winner]);

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 import { prepared, type Db } from "./database";
 import { bids, requests } from "./schema";
 import { pick, slot, slots } from "./slots";
@@ -112,18 +112,14 @@ const lockByBidQuery = prepared((db) =>
         db
           .select({ id: bids.request_id })
           .from(bids)
-          .where(and(eq(bids.id, slot("bidId")), eq(bids.operator_id, slot("operatorId")))),
+          .where(eq(bids.id, slot("bidId"))),
       ),
     )
     .for("no key update"),
 );
 
-export async function lockRequestOfBid(
-  db: Db,
-  bidId: string,
-  operatorId: string,
-): Promise<RequestState | undefined> {
-  return (await lockByBidQuery(db).execute({ bidId, operatorId }))[0];
+export async function lockRequestOfBid(db: Db, bidId: string): Promise<RequestState | undefined> {
+  return (await lockByBidQuery(db).execute({ bidId }))[0];
 }
 
 const progressQuery = prepared((db) =>

@@ -28,6 +28,18 @@ export const photoBytes = (width = 64, height = 48) =>
 /** A well-formed code that is not the one given. */
 export const otherCode = (code: string | undefined) => (code === "0000" ? "0001" : "0000");
 
+const PROFILES = {
+  vendor: { display_name: "Ada Marsh", business_name: "Kirkgate Books", phone: "+441632960100" },
+  operator: {
+    display_name: "Sam Okafor",
+    business_name: "Aire Valley Vans",
+    phone: "+441632960200",
+    vehicle_type: "van",
+  },
+};
+
+export const profileBody = (role: Role) => ({ role, base_city: "Leeds, UK", ...PROFILES[role] });
+
 export type World = ReturnType<typeof worldAt>;
 
 /** Arranges users, requests and jobs through the API of any running server. */
@@ -38,18 +50,7 @@ export function worldAt(url: string, now: () => number = Date.now) {
     const email = `${role}-${randomUUID()}@example.com`;
     const { token } = await apiAt(url).ok(routes.signUp, { body: { email, password: PASSWORD } });
     const api = apiAt(url, token);
-    const defaults =
-      role === "vendor"
-        ? { display_name: "Ada Marsh", business_name: "Kirkgate Books", phone: "+441632960100" }
-        : {
-            display_name: "Sam Okafor",
-            business_name: "Aire Valley Vans",
-            phone: "+441632960200",
-            vehicle_type: "van",
-          };
-    const profile = await api.ok(routes.createProfile, {
-      body: { role, base_city: "Leeds, UK", ...defaults, ...fields },
-    });
+    const profile = await api.ok(routes.createProfile, { body: { ...profileBody(role), ...fields } });
     return { ...api, id: profile.id, email, token, profile };
   }
 

@@ -55,7 +55,7 @@ export function AcceptDialog({ request, chosen, onClose }: Props): ReactElement 
     <ConfirmDialog
       visible={open || accept.isPending}
       title={changed ? "Accept the new terms?" : "Accept this bid?"}
-      message={`This fixes the price${others > 0 ? ` and declines the other ${others === 1 ? "bid" : plural(others, "bid")}` : ""}. You pay the Operator outside the app.`}
+      message={`This fixes the price${others > 0 ? ` and declines the other ${others === 1 ? "bid" : plural(others, "bid")}` : ""}. You pay the courier outside the app.`}
       confirmLabel={`Accept ${money(bid.amount)}`}
       loading={accept.isPending}
       disabled={reading}

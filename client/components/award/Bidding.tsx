@@ -49,7 +49,7 @@ export function Bidding({ request }: { request: RequestDetail }): ReactElement {
   // News of the request and refusals sit by the button, which is in sight wherever the page is scrolled to.
   const footer = (
     <Stack gap="sm" grow>
-      {bidding.requestChanged && writing ? (
+      {bidding.requestChanged && writing && !errors.root ? (
         <Notice tone="warning" title="The Vendor changed this request.">
           Read it again before you bid.
         </Notice>

@@ -54,7 +54,7 @@ function Position({ request }: { request: RequestDetail }): ReactElement {
   return (
     <>
       {request.status === "awarded" && (
-        <Notice icon="navigation">The Operator appears on the map once they have the parcel.</Notice>
+        <Notice icon="navigation">The courier appears on the map once they have the parcel.</Notice>
       )}
       {staleFor && (
         <Notice tone="warning" title="Location stale.">
