@@ -25,7 +25,7 @@ export async function purgeOldData({ database: { db }, clock }: Context): Promis
 }
 
 /** Runs `task` now and after each pause. The function it gives stops it, and waits for a run under way. */
-function repeat(
+export function repeat(
   task: () => Promise<void>,
   pause: number,
   onFailure: (error: unknown) => void,
