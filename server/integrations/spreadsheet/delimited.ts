@@ -1,7 +1,8 @@
-import chardet from "chardet";
 import { CsvError, parse, type Options } from "csv-parse/sync";
 import iconv from "iconv-lite";
-import { MOST_ROWS, sheetRow, UnreadableFile, type Sheet, type SheetRow } from "./sheet";
+import { chardet } from "jschardet";
+import { encodingsIn } from "./encodings";
+import { MOST_ROWS, sheetRow, UnreadableFile, type Sheet, type SheetRow, type Upload } from "./sheet";
 
 /** Where two fit equally, the one less likely to be part of the text wins. */
 const SEPARATORS = ["\t", ";", "|", ","];
@@ -29,8 +30,12 @@ function agreement(text: string, delimiter: string): number {
 }
 
 /** CSV, TSV, or rows pasted from a spreadsheet. */
-export function readDelimited(bytes: Uint8Array): Sheet {
-  const text = iconv.decode(bytes, chardet.detect(bytes) ?? "utf-8");
+export function readDelimited({ bytes, country }: Upload): Sheet {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: encodingsIn(country),
+    maxBytes: bytes.length + 1,
+  });
+  const text = iconv.decode(bytes, encoding?.replace(/-sig$/i, "") ?? "utf-8");
   const scores = SEPARATORS.map((separator) => agreement(text, separator));
   const delimiter = SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ",";
 

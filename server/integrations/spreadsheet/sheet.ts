@@ -1,6 +1,12 @@
 import { CELL_LENGTH, IMPORT_COLUMNS } from "@shared/rules/import";
 import { LIMITS } from "@shared/rules/limits";
 
+export interface Upload {
+  bytes: Uint8Array;
+  /** Where it was saved (ISO alpha-2), which narrows down a text file's encoding. */
+  country: string;
+}
+
 /** A workbook's numbers stay numbers, since no decimal mark applies to them. Its dates become ISO text. */
 export type Cell = string | number;
 

@@ -1,7 +1,7 @@
-import { parentPort, workerData } from "node:worker_threads";
+import { parentPort } from "node:worker_threads";
 import { LIMITS } from "@shared/rules/limits";
 import { readDelimited } from "./delimited";
-import { UnreadableFile, type Sheet } from "./sheet";
+import { UnreadableFile, type Sheet, type Upload } from "./sheet";
 import { readWorkbook, unpacksTooFar } from "./workbook";
 
 export type Answer = { sheets: Sheet[] } | { kind: UnreadableFile["kind"]; message: string };
@@ -19,11 +19,12 @@ const OTHER_FILES = {
   "89504e47": "This is a picture. Choose a CSV, TSV or .xlsx file.",
 };
 
-async function read(bytes: Uint8Array): Promise<Sheet[]> {
+async function read(upload: Upload): Promise<Sheet[]> {
+  const { bytes } = upload;
   const opening = Buffer.from(bytes.subarray(0, 8)).toString("hex");
   const other = Object.entries(OTHER_FILES).find(([signature]) => opening.startsWith(signature));
   if (other) throw new UnreadableFile("invalid", other[1]);
-  if (!opening.startsWith(`${ZIP}0`)) return [readDelimited(bytes)];
+  if (!opening.startsWith(`${ZIP}0`)) return [readDelimited(upload)];
 
   const sheets = await readWorkbook(bytes);
   let characters = 0;
@@ -34,10 +35,12 @@ async function read(bytes: Uint8Array): Promise<Sheet[]> {
 
 const answer = (message: Answer): void => parentPort?.postMessage(message);
 
-read(workerData).then(
-  (sheets) => answer({ sheets }),
-  (error: unknown) => {
-    if (!(error instanceof UnreadableFile)) throw error;
-    answer({ kind: error.kind, message: error.message });
-  },
-);
+parentPort?.on("message", (upload: Upload) => {
+  read(upload).then(
+    (sheets) => answer({ sheets }),
+    (error: unknown) => {
+      if (!(error instanceof UnreadableFile)) throw error;
+      answer({ kind: error.kind, message: error.message });
+    },
+  );
+});

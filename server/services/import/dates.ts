@@ -44,6 +44,8 @@ function numberOf(word: string, kind: "months" | "weekdays"): number | undefined
 
 const ZONE =
   /(?<=\d:\d\d(?:\.\d+)?(?: ?[ap]m)?) ?(?:z|utc|gmt|(?:utc|gmt)? ?([+-])(0?\d|1[0-4]):?(00|30|45)?)$/;
+/** "09:00-12:00" is a stretch of time, not nine o'clock twelve hours west of Greenwich. */
+const STRETCH = /(?<![t\d:])\d\d?:\d\d ?(?:[ap]m ?)?- ?\d\d?(?::\d\d)?$/;
 const CLOCKS = [
   /(?<![\d:])(\d\d?)(?:[:.](\d\d))?(?::\d\d)? ?([ap])\.?m\b\.?/,
   /(?<![\d:])(\d\d?):(\d\d)(?::\d\d(?:[.,]\d+)?)?(?![\d:])/,
@@ -107,6 +109,7 @@ export function readWritten(typed: string, order: DateOrder, today: string): Wri
     const moment = iso(Math.round((days * DAY) / MINUTE) * MINUTE);
     return { day: moment.slice(0, 10), ...(!Number.isInteger(days) && { time: moment.slice(11, 16) }) };
   }
+  if (STRETCH.test(tidy(typed))) return null;
   const zone = ZONE.exec(tidy(typed));
   const text = tidy(typed).slice(0, zone?.index);
   const clock = CLOCKS.map((pattern) => pattern.exec(text)).find(Boolean);

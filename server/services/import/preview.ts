@@ -20,7 +20,7 @@ export async function previewImport(
   file: Uint8Array,
   options: ImportOptions = {},
 ): Promise<ImportPreview> {
-  const preview = await readSpreadsheet(file)
+  const preview = await readSpreadsheet({ bytes: file, country: vendor.country })
     .then((sheets) => previewSheets(sheets, options, { geocoder, vendor, now: clock() }))
     .catch(refuse);
   const phones = new Set(preview.rows.flatMap(({ request }) => request?.recipient_phone ?? []));

@@ -18,7 +18,7 @@ const TOO_MANY_ROWS = `The file has more than ${LIMITS.batchRows.toLocaleString(
 
 /** How a country writes dates and numbers, for a file that does not show it. */
 function habitsOf(country: string): { dateOrder: DateOrder; decimalMark: DecimalMark } {
-  const locale = new Intl.Locale("und", { region: country }).maximize().baseName;
+  const locale = `${new Intl.Locale(`und-${country}`).maximize().language}-${country}`;
   const parts = new Intl.DateTimeFormat(locale).formatToParts().map(({ type }) => type);
   return {
     dateOrder: parts.indexOf("month") < parts.indexOf("day") ? "month_first" : "day_first",
