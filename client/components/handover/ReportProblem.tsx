@@ -3,10 +3,23 @@ import { routes } from "@shared/contract";
 import { Button, Chips, ErrorNotice, Field, Notice, Sheet } from "@/components";
 import type { JobRun } from "@/hooks/useJobRun";
 
-const OTHER = "Something else";
-const AT_PICKUP = ["Parcel not ready", "Nobody at the pickup", "Parcel not as described"];
-const ON_THE_WAY = ["Recipient not there", "Recipient refused it", "Parcel damaged"];
-const ANYWHERE = ["Address not found", "Nobody has the code", "Vehicle broke down", OTHER];
+// Short enough for two to a row on a small phone, which leaves the field in view.
+const AT_PICKUP = [
+  { label: "Not ready", value: "The parcel was not ready" },
+  { label: "Nobody in", value: "Nobody was at the pickup" },
+  { label: "Too big", value: "The parcel is bigger than described" },
+];
+const ON_THE_WAY = [
+  { label: "Nobody in", value: "Nobody was at the drop-off" },
+  { label: "Refused", value: "The recipient refused the parcel" },
+  { label: "Damaged", value: "The parcel is damaged" },
+];
+const ANYWHERE = [
+  { label: "No code", value: "Nobody had the code" },
+  { label: "Bad address", value: "The address could not be found" },
+  { label: "Breakdown", value: "The vehicle broke down" },
+  { label: "Other", value: "" },
+];
 
 /** It stays mounted while closed, so that what was typed is still there after a slip of the thumb. */
 export function ReportProblem({
@@ -25,13 +38,9 @@ export function ReportProblem({
   const abandons = job.pending.some(({ refusal }) => refusal?.late);
 
   const report = async (): Promise<void> => {
-    const written = [choice !== OTHER && choice, words.trim()].filter(Boolean).join(": ");
+    const written = [choice, words.trim()].filter(Boolean).join(": ");
     const { data: reason, error } = routes.move.body.shape.reason.safeParse(written);
-    if (!reason)
-      return setProblem(
-        error?.issues[0]?.message ??
-          (choice ? "Say what happened." : "Choose a reason, or say what happened."),
-      );
+    if (!reason) return setProblem(error?.issues[0]?.message ?? "Choose a reason, or say what happened.");
     if (await job.move({ step: "failed", reason })) onClose();
   };
 
@@ -53,7 +62,7 @@ export function ReportProblem({
       <Chips
         label="Reason"
         compact
-        options={reasons.map((reason) => ({ value: reason, label: reason }))}
+        options={reasons}
         value={choice}
         onChange={(chosen) => {
           setChoice(chosen);
@@ -62,8 +71,7 @@ export function ReportProblem({
       />
       <Field
         label="What happened"
-        optional={choice !== OTHER}
-        multiline
+        optional={Boolean(choice)}
         value={words}
         onChangeText={(text) => {
           setWords(text);

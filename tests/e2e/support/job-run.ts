@@ -5,6 +5,8 @@ import { button, field } from "./onboarding";
 /** The card that holds Job run's one next action. */
 export const nextStep = (page: Page) => page.getByTestId("next-step");
 
+export const offlineBanner = (page: Page) => page.getByRole("status").filter({ hasText: "Offline ·" });
+
 export async function enterCode(
   page: Page,
   handover: "Pickup" | "Delivery" | "New pickup" | "New delivery",
