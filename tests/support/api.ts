@@ -40,7 +40,7 @@ export function apiAt(url: string, token?: string) {
       headers["content-type"] = "application/json";
     }
     const search = new URLSearchParams(
-      Object.entries(query).flatMap(([name, value]) =>
+      Object.entries(query).flatMap(([name, value]): [string, string][] =>
         value === undefined || value === null ? [] : [[name, String(value)]],
       ),
     );
