@@ -18,9 +18,9 @@ export function countdown(milliseconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
 }
 
-/** So that a screen reader says "0 4 8 2", not "four hundred and eighty-two". */
+/** So that it is read out as "0 4 8 2", not "four hundred and eighty-two". It stays on one line. */
 export function spelled(code: string): string {
-  return [...code].join(" ");
+  return [...code].join("\u00a0");
 }
 
 export const CODE_LENGTH = 4;

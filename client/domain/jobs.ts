@@ -77,6 +77,6 @@ export function codeInQr(
 export function pillOf(job: Job): Look | undefined {
   if (refusedMove(job)?.refusal?.late) return { label: "Needs you", tone: "danger" };
   return job.pending.some(({ state }) => state === "waiting")
-    ? { label: "Waiting to send", tone: "warning" }
+    ? { label: "Waiting", tone: "warning" }
     : undefined;
 }

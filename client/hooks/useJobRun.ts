@@ -52,11 +52,12 @@ export function useJobRun(request: RequestDetail): JobRun {
   };
 
   const move: JobRun["move"] = async (made) => {
-    if (made.code) setAsking(made);
+    const waitsForVerdict = made.code && online;
+if (waitsForVerdict) setAsking(made);
     const saved = await save((now) =>
       enqueue(now, { ...made, key: newKey(), request_id: id, occurred_at: iso(Date.now()) }),
     );
-    if (saved && made.code && online) {
+    if (saved && waitsForVerdict) {
       await Promise.race([
         sendJob(id).catch(() => undefined),
         new Promise((resolve) => setTimeout(resolve, PATIENCE)),

@@ -23,7 +23,7 @@ export const OPERATOR_SCREENS: ScreenMap = {
   stack: [
     { name: "OperatorRequest", path: "requests/:id", title: "Request", component: OperatorRequestScreen },
 
-    { name: "JobRun", path: "jobs/:id", title: "Job", component: JobRunScreen },
+    { name: "JobRun", path: "jobs/:id", title: "Job", component: JobRunScreen, over: "Jobs" },
     ...COMMON_SCREENS.stack,
   ],
 };

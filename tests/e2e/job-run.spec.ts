@@ -102,6 +102,8 @@ test("Acceptance check 6: Wrong pickup code", async ({ server, open }) => {
   await enterCode(other, "Pickup", request.pickup_code);
   await expectStep(other, "Parcel on board");
   await expectStep(page, "Parcel on board");
+await button(page, "Back").click();
+await expect(page).toHaveURL(/\/operator\/jobs$/);
 });
 
 test("a problem needs a reason, warns that it is final, and ends the job", async ({ server, open }) => {

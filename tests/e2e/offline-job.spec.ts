@@ -1,12 +1,12 @@
 import { routes } from "@shared/contract";
 import { HOUR, MINUTE } from "@shared/rules/time";
-import { LEEDS, otherCode } from "../support/world";
+import { BRADFORD, LEEDS, otherCode } from "../support/world";
 import { expect, expectAccessible, screenshot, test } from "./support";
 import {
   enterCode,
   expectStep,
   offlineBanner,
-  runJob,
+  
   savedForOffline,
   takeProofPhoto,
 } from "./support/job-run";
@@ -83,7 +83,13 @@ test("a wrong code typed offline is reverted and corrected, while other jobs go 
   const page = await open(operator, `/operator/jobs/${request.id}`, { at: LEEDS });
   await savedForOffline(page, second.request.reference);
   await page.goOffline();
-  await runJob(page, { ...request, pickup_code: otherCode(request.pickup_code) });
+  await button(page, "Arrived at pickup").click();
+await enterCode(page, "Pickup", otherCode(request.pickup_code));
+await button(page, "Start trip").click();
+await page.context().setGeolocation({ latitude: BRADFORD.lat, longitude: BRADFORD.lng });
+await expect(offlineBanner(page)).toContainText("position");
+await takeProofPhoto(page);
+await enterCode(page, "Delivery", request.delivery_code);
   await button(page, "Back to jobs").click();
   await button(page, /Proof copies/).click();
   await button(page, "Start trip").click();
@@ -94,8 +100,8 @@ test("a wrong code typed offline is reverted and corrected, while other jobs go 
   await page.goOnline();
   await expect(page.getByText(`Job ${request.reference} needs you`)).toBeVisible();
   await expect.poll(() => server.detail(vendor, second.request)).toMatchObject({ status: "in_transit" });
-  await page.reload();
   await button(page, /Needs you/).click();
+await page.reload();
   await expect(page.getByRole("alert")).toContainText(/was refused.*4 tries left.*2 later steps will follow/);
   await expect(page.getByText("On hold")).toHaveCount(2);
   await expectAccessible(page);
@@ -108,6 +114,8 @@ test("a wrong code typed offline is reverted and corrected, while other jobs go 
   await enterCode(page, "Pickup", request.pickup_code);
   await expectStep(page, "Delivered");
   expect((await server.detail(vendor, request)).ended_at! < reconnected).toBe(true);
+// That position first went up while the server knew of no pickup.
+await expect.poll(() => vendor.ok(routes.getLocation, { params: { id: request.id } })).toMatchObject({ ping: BRADFORD });
 });
 
 test("a cancel beats an offline pickup, and both hear that the parcel may have gone", async ({
@@ -176,7 +184,7 @@ test("waiting moves outlast lost answers, a lock, a cleared photo and an ended s
   await page.goOnline();
   await signIn(page, operator.email);
   await page.getByRole("tab", { name: "Jobs" }).click();
-  await button(page, /Waiting to send/).click();
+await button(page, /Waiting/).click();
   await expect(page.getByText("The delivery code is locked.")).toBeVisible();
   await screenshot(page, "waiting-lock");
   server.clock.advance(11 * MINUTE);

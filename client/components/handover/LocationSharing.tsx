@@ -67,7 +67,7 @@ export function SharingStatus(): ReactElement | null {
   const working = lastAt && !stale;
   const sharing = FEEDS_IN_BACKGROUND
     ? "Sharing your location"
-    : "Sharing your location while this page is open";
+    : "Sharing your location. Keep this page open.";
   return (
     <Row role="status">
       <Icon name="radio" size={16} color={working ? "accent" : "warning"} />

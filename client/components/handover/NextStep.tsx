@@ -50,7 +50,7 @@ export function NextStep({ job }: { job: JobRun }): ReactElement | null {
 
   if (step === "arrived" && !atDoor && !refused && !job.checking) {
     return (
-      <StepCard title="Head to the pickup" hint="Let the sender know when you are there.">
+      <StepCard title="Head to the pickup" hint="Tell the sender once you are there.">
         <Button title={STEP_WORDS.arrived} icon="map-pin" onPress={arrive} />
         <Button title="Skip to the pickup code" variant="plain" small onPress={reachDoor} />
       </StepCard>

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { Button, Notice, Row, Sheet, Text } from "@/components";
 import { capitalize } from "@/domain/format";
 import { spelled } from "@/domain/handover";
@@ -20,17 +21,17 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
   const close = (): void => setOpen(null);
 
   if (move.verified) {
-    const rest = "It is sent as soon as you have signal.";
+    
     return brief ? (
       <Notice tone="success" icon="shield" title={`${capitalize(handover)} code verified.`}>
-        {rest}
+        It is sent as soon as you have signal.
       </Notice>
     ) : (
       <StepCard
         icon="shield"
         tone="success"
         title="Code verified"
-        hint={`The QR is genuine, so hand the parcel over. The delivery is saved, and is sent as soon as you have signal.`}
+        hint="The QR is genuine. The delivery is saved, and is sent as soon as you have signal."
       />
     );
   }
@@ -45,9 +46,9 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
     </>
   );
   const actions = (
-    <Row wrap style={!brief && { justifyContent: "center" }}>
+    <Row wrap style={!brief && styles.centered}>
       <Button
-        title="Change code"
+        title={brief ? "Change" : "Change code"}
         label={`Change the ${handover} code`}
         variant="outline"
         small
@@ -95,3 +96,5 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ centered: { justifyContent: "center" } });

@@ -42,8 +42,7 @@ export function StopCard({ request, end }: { request: RequestDetail; end: End })
           {address}
         </Text>
         <Text variant="small" color="muted">
-          {[name, phone, approximate && "approximate pin"].filter(Boolean).join(" · ")}
-        </Text>
+          {[name, phone, ].filter(Boolean).join(" · ")}</Text>{approximate && <Text variant="small" color="warning">The pin is approximate: go by the address.</Text>}
       </Stack>
       <Row wrap>
         <Button

@@ -14,7 +14,7 @@ import { RequestCard } from "@/components/request/RequestCard";
 import { RequestFacts } from "@/components/request/RequestFacts";
 import { Timeline } from "@/components/request/Timeline";
 
-import { pillOf, waitingSteps } from "@/domain/jobs";
+import { pillOf, refusedMove, waitingSteps } from "@/domain/jobs";
 import { useAppNavigation, useParams } from "@/hooks/useAppNavigation";
 import { useJobRun } from "@/hooks/useJobRun";
 import { useLiveRequest } from "@/hooks/useLiveRequest";
@@ -28,6 +28,10 @@ function Run({ saved }: { saved: RequestDetail }): ReactElement {
   const { request } = job;
   const active = isActive(request.status);
   const collecting = request.status === "awarded";
+  // Whatever is to be done next stays in view on a small screen: the rest goes below it.
+  const justCollected = request.status === "picked_up";
+  const onTheRoad = request.status === "in_transit" && !refusedMove(job);
+  const stop = <StopCard request={request} end={collecting ? "pickup" : "dropoff"} />;
   const footer = allows("failed", "operator", request) && (
     <Button
       title="Report problem"
@@ -42,19 +46,13 @@ function Run({ saved }: { saved: RequestDetail }): ReactElement {
     <Screen footer={footer}>
       <HeaderOptions title={`Job ${request.reference}`} />
       <ErrorNotice error={job.error} />
-      <QueueNotices job={job} />
-      {active ? (
-        <>
-          <StopCard request={request} end={collecting ? "pickup" : "dropoff"} />
-          {collecting && access === "denied" && (
-            <LocationDenied consequence="You will need it to start the trip." />
-          )}
-          <NextStep job={job} />
-          {request.status === "in_transit" && <SharingStatus />}
-        </>
-      ) : (
-        <JobOutcome job={job} />
-      )}
+      {!onTheRoad && <QueueNotices job={job} />}
+      {active && !justCollected && stop}
+      {collecting && access === "denied" && <LocationDenied consequence="You will need it to start the trip." />}
+      {active ? <NextStep job={job} /> : <JobOutcome job={job} />}
+      {justCollected && stop}
+      {request.status === "in_transit" && <SharingStatus />}
+      {onTheRoad && <QueueNotices job={job} />}
       <Ratings request={request} />
       <ProofCard job={job} editable={active && !job.checking} />
       <RequestCard request={request} pill={pillOf(job)} />

@@ -55,7 +55,7 @@ export function JobsScreen(): ReactElement {
       header={
         active > 0 && (
           <Text variant="small" color="muted">
-            {`Next due first · ${active} of ${LIMITS.activeJobs} jobs`}
+            {`Next due first · ${active < LIMITS.activeJobs ? `room for ${LIMITS.activeJobs - active} more` : "at capacity"}`}
           </Text>
         )
       }
