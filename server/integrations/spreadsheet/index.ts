@@ -1,4 +1,5 @@
 import { once } from "node:events";
+import { clearTimeout, setTimeout } from "node:timers";
 import type { Worker } from "node:worker_threads";
 import { SECOND } from "@shared/rules/time";
 import { startWorker } from "../../worker";

@@ -20,7 +20,7 @@ export function unpacksTooFar(): UnreadableFile {
 }
 
 /** The workbook's XML, once it is known to be of a sensible size. */
-function unpack(bytes: Uint8Array): Uint8Array {
+function unpack(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
   let unpacked = 0;
   const parts = unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
