@@ -71,6 +71,8 @@ describe("the same two requests, saved as", () => {
       "a title, gaps and a total",
       `Orders for July, week 3\n\n${HEAD}\n${ROW}\n,,,\n  \n${ROW}\nTotal,,,,,,,5,,,,2501,,\n`,
     ],
+    ["a remark in a column of its own", `${HEAD},Notes\n${ROW},\n,,,,,,,,,,,,,,Ring first\n${ROW},`],
+    ["text copied from a chat", `\`\`\`csv\n${CSV}\`\`\``],
     ["two files joined", `${HEAD}\n${ROW}\n${HEAD}\n${ROW}`],
     ["a row of units", `${HEAD}\n,,,,,,,kg,,,,£,,\n${ROW}\n${ROW}`],
     [
@@ -188,6 +190,10 @@ describe("a cell", () => {
     [{ budget: "12,50" }, { budget: 12.5 }],
     [{ budget: "£1,250" }, { budget: 1250 }],
     [{ size: "X-Large" }, { size: "XL" }],
+    [
+      { pickup_lng: "(1.5428)", dropoff_lng: "1.7531-" },
+      { pickup_lng: -1.5428, dropoff_lng: -1.7531 },
+    ],
     [{ pickup_lng: "1.5428 W" }, { pickup_lng: -1.5428 }],
     [{ recipient_phone: "'+441632960001" }, { recipient_phone: "+441632960001" }],
     [{ recipient_phone: '="01632960001"' }, { recipient_phone: "+441632960001" }],

@@ -40,9 +40,13 @@ export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactEl
   const missing = missingFromRows(rows);
   const requests = rows.flatMap((row) => (stateOf(row) === "ready" && row.request) || []);
   const faulty = rows.filter((row) => stateOf(row) === "faulty");
-  const toCheck = rows.filter(
-    (row) => stateOf(row) !== "left_out" && (!row.request || row.warnings.length > 0),
-  );
+  const warned = rows.filter((row) => stateOf(row) !== "left_out" && row.request && row.warnings.length > 0);
+  const toCheck = [...faulty, ...warned];
+
+  const showWhatIsLeft = (): void => {
+    setFilter("check");
+    recheck();
+  };
 
   // A refusal that the choices did not cause is the file's own.
   if (query.error && !query.error.retryable && Object.keys(options).length === 0) {
@@ -116,15 +120,8 @@ export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactEl
         requests={requests}
         faulty={faulty.length}
         busy={!isCurrent && !query.error}
-        onPosted={() => {
-          if (faulty.length === 0) return onDone();
-          setFilter("check");
-          recheck();
-        }}
-        onRefused={() => {
-          setFilter("check");
-          recheck();
-        }}
+        onPosted={faulty.length === 0 ? onDone : showWhatIsLeft}
+        onRefused={showWhatIsLeft}
       />
       {editing && (
         <RowSheet

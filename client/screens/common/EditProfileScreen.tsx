@@ -1,7 +1,7 @@
-import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
-import { Button, ConfirmDialog, ErrorNotice, FormField, Screen } from "@/components";
+import { Button, ErrorNotice, FormField, Screen } from "@/components";
 import { ProfileFields } from "@/components/account/ProfileFields";
+import { LeaveGuard } from "@/components/LeaveGuard";
 import { useProfile } from "@/contexts/SessionContext";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useProfileForm } from "@/hooks/useProfileForm";
@@ -15,8 +15,6 @@ export function EditProfileScreen(): ReactElement {
   const { form, submit } = useProfileForm(profile.role, profile, () => setSaved(true));
   const { isDirty, isSubmitting, errors } = form.formState;
 
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  usePreventRemove(isDirty && !saved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (!saved) return;
     toast.show("Profile saved");
@@ -45,16 +43,7 @@ export function EditProfileScreen(): ReactElement {
           autoCorrect={false}
         />
       )}
-      {leaving && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          danger
-          onConfirm={() => navigation.dispatch(leaving)}
-          onCancel={() => setLeaving(null)}
-        />
-      )}
+      <LeaveGuard when={isDirty && !saved} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from "node:util";
 import { CELL_LENGTH, IMPORT_COLUMNS } from "@shared/rules/import";
 import { LIMITS } from "@shared/rules/limits";
 
@@ -41,9 +42,11 @@ export const MOST_ROWS = LIMITS.batchRows + 100;
 const GUARDED = /^="(.*)"$|^'([=+\-@\d].*)$/s;
 const INVISIBLE = /[\0-\x08\x0b\x0c\x0e-\x1f\x7f\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
+/** Lines drawn in text, and the fence around rows copied from a chat. */
+const RULING = /^([-=_*~]+|```\w*)$/;
+
 function cleanText(text: string): string {
-  return text
-    .slice(0, CELL_LENGTH)
+  return stripVTControlCharacters(text.slice(0, CELL_LENGTH))
     .replace(INVISIBLE, "")
     .replace(/\r\n?/g, "\n")
     .replace(/[^\S\n]+/g, " ")
@@ -58,5 +61,5 @@ export function sheetRow(line: number, raw: Cell[]): SheetRow | null {
   const cells = raw
     .slice(0, IMPORT_COLUMNS)
     .map((cell) => (cell && typeof cell === "string" ? cleanText(cell) : cell));
-  return cells.some((cell) => cell !== "") ? { line, cells } : null;
+  return cells.some((cell) => cell !== "" && !RULING.test(String(cell))) ? { line, cells } : null;
 }

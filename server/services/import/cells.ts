@@ -73,8 +73,15 @@ export function readBudget(cell: Cell, mark: DecimalMark, currency: string, stat
   return value === undefined ? readAmount(String(cell), currency, mark) : { value };
 }
 
+/** A column formatted as money shows -1.5 as (1.5) or 1.5-. */
+const ACCOUNTANTS_MINUS = /^\(([\d.]+)\)$|^([\d.]+)-$/;
+
 export function readDegrees(cell: Cell): Reading<number> {
-  const text = String(cell).normalize("NFKC").replace(/[−–]/, "-").replace(",", ".");
+  const text = String(cell)
+    .normalize("NFKC")
+    .replace(/[−–]/, "-")
+    .replace(",", ".")
+    .replace(ACCOUNTANTS_MINUS, "-$1$2");
   const [, sign, figures, hemisphere = ""] = /^([+-]?)(\d+(?:\.\d+)?)°? ?([NSEW])?$/i.exec(text) ?? [];
   const value = plainNumber(cell) ?? (sign === "-" || /[SW]/i.test(hemisphere) ? -1 : 1) * Number(figures);
   return Number.isFinite(value) ? { value } : { problem: `${quoted(cell)} is not in degrees, like -1.5403.` };

@@ -131,15 +131,20 @@ export function readTable(sheet: Sheet, chosen: ImportOptions["columns"]): Table
 
   const fields = mapColumns(headings, chosen);
   const valuesOf = valuesReader(headings, fields);
+  const skipped: number[] = [];
   const rows = body.flatMap(({ line, cells }): TableRow | [] => {
     const values = valuesOf(cells);
     if (header && filled(cells).join() === filled(header.cells).join()) return [];
-    if (TOTAL.test(filled(cells)[0] ?? "") && !(values.dropoff_address && values.recipient_name)) {
-      notes.push(`Line ${line} is a row of totals, so it was left out.`);
+    const [opening = "", ...others] = filled(cells);
+    const isTotal = TOTAL.test(opening) && !(values.dropoff_address && values.recipient_name);
+    const isRemark = others.length === 0 && Object.keys(values).length === 0 && fields.some(Boolean);
+    if (isTotal || isRemark) {
+      skipped.push(line);
       return [];
     }
     return { line, values, overflows: filled(cells.slice(width)).length > 0 };
   });
+  if (skipped.length > 0) notes.push(`Left out as totals or remarks: line ${skipped.join(", ")}.`);
 
   const units: Table["units"] = {};
   const columns = headings.map((heading, column) => {

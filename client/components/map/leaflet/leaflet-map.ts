@@ -45,6 +45,8 @@ export class LeafletMap {
       // The wheel scrolls the page, and Leaflet's zoom animation throws if the map closes during it.
       scrollWheelZoom: false,
       zoomAnimation: false,
+      // Its own watch misses a change of layout, and fires once more after the map has closed.
+      trackResize: false,
       zoomSnap: 0.25,
       minZoom: 1,
       maxZoom: 19,
@@ -85,6 +87,8 @@ export class LeafletMap {
     const isOwnMove = moved.every((point) => this.placedByHand && L.latLng(point).equals(this.placedByHand));
     const isCourierInView = moved.every((point) => point === next.live && this.isInView(point));
     if (before.length === 0 || hasNewPins || !(isOwnMove || isCourierInView)) this.fit();
+    // The names around make way for a pin that was moved.
+    else if (isOwnMove && moved.length > 0) this.map.fire("moveend");
 
     for (const name of [...ENDS, "live"] as const) this.showMarker(name, next[name]);
     this.route.setLatLngs(next.pickup && next.dropoff ? [next.pickup, next.dropoff] : []);
@@ -97,7 +101,7 @@ export class LeafletMap {
   remove(): void {
     this.isRemoved = true;
     this.resizes.disconnect();
-    this.map.remove();
+    this.map.remove().off();
   }
 
   private isInView(point: Point): boolean {

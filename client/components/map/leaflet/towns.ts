@@ -9,6 +9,8 @@ const CITY = 100_000;
 const LETTER_WIDTH = 7;
 const LINE_HEIGHT = 18;
 const GAP = 6;
+/** The least distance between two named towns, in pixels. */
+const SPACING = 44;
 
 /** The view, grown to a grid, so that small moves ask for the same towns again and are answered from memory. */
 function boundsToFetch(view: L.LatLngBounds): MapBounds {
@@ -23,7 +25,17 @@ function boundsToFetch(view: L.LatLngBounds): MapBounds {
   };
 }
 
-function label(town: MapTown, width: number, { colors }: Theme): L.Marker {
+/** Where a name's top left corner may go from its town's dot: below, above, left or right. */
+function cornersFor(width: number): L.Point[] {
+  return [
+    L.point(-width / 2, 3),
+    L.point(-width / 2, -LINE_HEIGHT - 3),
+    L.point(-width - 2, -LINE_HEIGHT / 2),
+    L.point(2, -LINE_HEIGHT / 2),
+  ];
+}
+
+function label(town: MapTown, width: number, corner: L.Point, { colors }: Theme): L.Marker {
   const text = document.createElement("div");
   text.textContent = town.name;
   text.ariaHidden = "true";
@@ -37,7 +49,7 @@ function label(town: MapTown, width: number, { colors }: Theme): L.Marker {
     className: "",
     html: text,
     iconSize: [width, LINE_HEIGHT],
-    iconAnchor: [width / 2, -3],
+    iconAnchor: corner.multiplyBy(-1),
   });
   return L.marker(town, { icon, pane: "shadowPane", interactive: false, keyboard: false });
 }
@@ -53,12 +65,13 @@ export function addTowns(map: L.Map, theme: Theme, fetchTowns: FetchTowns, pins:
     const frame = L.bounds([GAP, 0], map.getSize().subtract([GAP, 0]));
     const taken = pins().map((pin) => {
       const foot = map.latLngToContainerPoint(pin.getLatLng());
-      return L.bounds(foot.subtract([10, 38]), foot.add([10, -8]));
+      return L.bounds(foot.subtract([10, 38]), foot.add([10, 0]));
     });
     // The scale and the zoom buttons.
     taken.push(L.bounds([0, map.getSize().y - 26], [110, map.getSize().y]));
     taken.push(L.bounds([map.getSize().x - 54, 0], [map.getSize().x, 98]));
 
+    const named: L.Point[] = [];
     layer.clearLayers();
     for (const town of towns) {
       const radius = townRadiusMetres(town.population);
@@ -67,11 +80,17 @@ export function addTowns(map: L.Map, theme: Theme, fetchTowns: FetchTowns, pins:
     for (const town of towns) {
       const at = map.latLngToContainerPoint(town);
       const width = town.name.length * LETTER_WIDTH + 2 * GAP;
-      const box = L.bounds(at.subtract([width / 2, GAP]), at.add([width / 2, LINE_HEIGHT + GAP]));
-      if (!frame.contains(box) || taken.some((other) => other.intersects(box))) continue;
-      taken.push(box);
+      const boxAt = (corner: L.Point): L.Bounds =>
+        L.bounds(at.add(corner), at.add(corner).add([width, LINE_HEIGHT]));
+      const isFree = (box: L.Bounds): boolean =>
+        frame.contains(box) && !taken.some((other) => other.intersects(box));
+      const isCrowded = named.some((other) => other.distanceTo(at) < SPACING);
+      const corner = isCrowded ? undefined : cornersFor(width).find((place) => isFree(boxAt(place)));
+      if (!corner) continue;
+      named.push(at);
+      taken.push(boxAt(corner), L.bounds(at.subtract([3, 3]), at.add([3, 3])));
       L.circleMarker(town, { ...flat, radius: 2.5, fillColor: theme.colors.outline }).addTo(layer);
-      label(town, width, theme).addTo(layer);
+      label(town, width, corner, theme).addTo(layer);
     }
   };
 
