@@ -1,9 +1,17 @@
 import type { routes } from "@shared/contract";
 import type { Parsed } from "@shared/contract/route";
-import { allows, LIFECYCLE, needsReason, type Status } from "@shared/rules/lifecycle";
+import {
+  allows,
+  hasEnded,
+  LIFECYCLE,
+  needsReason,
+  wasRecordedOffline,
+  type Status,
+} from "@shared/rules/lifecycle";
 import type { Problems } from "@shared/rules/problems";
 import { iso } from "@shared/rules/time";
 import { Refusal, requireValid } from "../refusal";
+import { deletePingsAfter } from "../storage/pings";
 import type { RequestState } from "../storage/requests";
 import { redeemCode, refuseLatePickup } from "./codes";
 import type { Viewer } from "./context";
@@ -78,5 +86,8 @@ export async function makeMove(
   const proof_photo_path = (needsPhoto && move.proof_photo_path) || null;
   const note = needsReason(step, request.status) ? move.reason : null;
   await advance(work, { ...request, proof_photo_path }, step, { ...entry, note });
+  // Until this arrived, positions on the way to other customers were taken to be this job's.
+  if (hasEnded(LIFECYCLE[step].to) && wasRecordedOffline(entry))
+    await deletePingsAfter(work.tx, id, entry.occurred_at);
   return [];
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, isNotNull, isNull, or, sql } from "drizzle-orm";
+import { and, desc, eq, gt, gte, isNotNull, isNull, or, sql } from "drizzle-orm";
 import type { Ping } from "@shared/contract/jobs";
 import { prepared, type Db } from "./database";
 import { locationPings, requests } from "./schema";
@@ -56,6 +56,12 @@ export function attachFixes(
 ): Promise<(Ping & { request_id: string; vendor_id: string })[]> {
   const earliest = fixes.map((fix) => fix.recorded_at).sort()[0];
   return attachQuery(db).execute({ operatorId, earliest, fixes: JSON.stringify(fixes) });
+}
+
+export async function deletePingsAfter(db: Db, requestId: string, time: string): Promise<void> {
+  await db
+    .delete(locationPings)
+    .where(and(eq(locationPings.request_id, requestId), gt(locationPings.recorded_at, time)));
 }
 
 const newestQuery = prepared((db) =>

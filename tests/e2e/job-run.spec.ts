@@ -102,8 +102,8 @@ test("Acceptance check 6: Wrong pickup code", async ({ server, open }) => {
   await enterCode(other, "Pickup", request.pickup_code);
   await expectStep(other, "Parcel on board");
   await expectStep(page, "Parcel on board");
-await button(page, "Back").click();
-await expect(page).toHaveURL(/\/operator\/jobs$/);
+  await button(page, "Back").click();
+  await expect(page).toHaveURL(/\/operator\/jobs$/);
 });
 
 test("a problem needs a reason, warns that it is final, and ends the job", async ({ server, open }) => {
@@ -114,7 +114,7 @@ test("a problem needs a reason, warns that it is final, and ends the job", async
   await button(page, "End the job").click();
   await expect(page.getByText("Choose a reason, or say what happened.")).toBeVisible();
   await page.getByRole("radio", { name: "Nobody in" }).click();
-  await field(page, "What happened").fill("Shutters down");
+  await field(page, "In your own words").fill("Shutters down");
   await expectAccessible(page);
   await screenshot(page, "problem");
   await button(page, "End the job").click();

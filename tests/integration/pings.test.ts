@@ -62,6 +62,18 @@ test("a fix goes to each job that was in hand at its time, however late it is se
   expect(await locate(waiting)).toEqual({ ping: null, ping_count: 0 });
 });
 
+test("an end that is reported late takes back the positions that followed it", async () => {
+  const job = await server.job("in_transit");
+  server.clock.advance(HOUR);
+  await send(job.operator, [fix(53.1, -40 * MINUTE), fix(53.2, -5 * MINUTE)]);
+  await server.move(job.operator, job.request, {
+    step: "failed",
+    reason: "Nobody in",
+    occurred_at: server.fromNow(-30 * MINUTE),
+  });
+  expect(await locate(job)).toMatchObject({ ping: { lat: 53.1 }, ping_count: 1 });
+});
+
 test("a batch holds at most 500 fixes", async () => {
   const job = await server.job("in_transit");
   server.clock.advance(HOUR);

@@ -18,7 +18,6 @@ const ANYWHERE = [
   { label: "No code", value: "Nobody had the code" },
   { label: "Bad address", value: "The address could not be found" },
   { label: "Breakdown", value: "The vehicle broke down" },
-  { label: "Other", value: "" },
 ];
 
 /** It stays mounted while closed, so that what was typed is still there after a slip of the thumb. */
@@ -65,12 +64,12 @@ export function ReportProblem({
         options={reasons}
         value={choice}
         onChange={(chosen) => {
-          setChoice(chosen);
+          setChoice(chosen === choice ? null : chosen);
           setProblem(undefined);
         }}
       />
       <Field
-        label="What happened"
+        label="In your own words"
         optional={Boolean(choice)}
         value={words}
         onChangeText={(text) => {

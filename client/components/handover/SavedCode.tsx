@@ -21,7 +21,6 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
   const close = (): void => setOpen(null);
 
   if (move.verified) {
-    
     return brief ? (
       <Notice tone="success" icon="shield" title={`${capitalize(handover)} code verified.`}>
         It is sent as soon as you have signal.
@@ -42,7 +41,7 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
       <Text variant="small" tone={brief ? "warning" : undefined} bold>
         {spelled(move.code ?? "")}
       </Text>
-      {`. Read it back to the ${HOLDERS[handover]}. It is checked as soon as you have signal.`}
+      {`${brief ? ` at the ${handover}` : ""}. Read it back to the ${HOLDERS[handover]}. It is checked as soon as you have signal.`}
     </>
   );
   const actions = (
