@@ -212,6 +212,7 @@ describe("a cell", () => {
     [{ recipient_phone: "12" }, "recipient_phone", /not a whole phone number/],
     [{ recipient_phone: "4.41633E+11" }, "recipient_phone", /spreadsheet shortened/],
     [{ size: "huge" }, "size", /“huge” is not a size/],
+    [{ weight_kg: "heavy ".repeat(20) }, "weight_kg", /too long/],
     [{ weight_kg: "2 boxes" }, "weight_kg", /not a weight/],
     [{ budget: "€25" }, "budget", /in GBP/],
     [{ currency: "EUR" }, "budget", /priced in GBP/],

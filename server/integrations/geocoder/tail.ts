@@ -2,6 +2,8 @@ import type { Gazetteer } from "./gazetteer";
 import { isPostcode, type Word } from "./words";
 
 const LONGEST_REGION_WORDS = 6;
+/** A county, a state and a country, with one to spare. More is a list of names, and costly to weigh. */
+const MOST_REGIONS = 4;
 /** People still write the county that surrounds a city: "Leicester, Leicestershire". */
 const BESIDE_KM = 20;
 const BESIDE_TOWNS = 40;
@@ -43,6 +45,7 @@ export function readTail(gazetteer: Gazetteer, words: Word[], from: number): Tai
       !isPostcode(next, word) &&
       !longestRegionAt(gazetteer, words, region?.to ?? at);
     if (region && !isStreet) {
+      if (tail.regions.length === MOST_REGIONS) return { regions: [], isComplete: false, startsKnown: false };
       const rows = gazetteer.regionNames.exactly(region.key);
       tail.regions.push({ rows, isAbbreviation: /^[a-z]{2,3}$/.test(region.key) });
       at = region.to;

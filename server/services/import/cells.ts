@@ -7,6 +7,8 @@ import { foldText } from "@shared/rules/text";
 import type { Cell } from "../../integrations/spreadsheet/sheet";
 
 const QUOTED_LENGTH = 40;
+/** No number, phone or date is longer, and reading a longer text as one is slow. */
+export const LONGEST_VALUE = 80;
 
 export function quoted(cell: Cell): string {
   const text = String(cell);

@@ -3,6 +3,7 @@ import type { Reading } from "@shared/rules/problems";
 import { foldText } from "@shared/rules/text";
 import { DAY, HOUR, iso, MINUTE } from "@shared/rules/time";
 import { instantsShowing } from "@shared/rules/wall-time";
+import { LONGEST_VALUE } from "./cells";
 
 /** What a cell says of a moment. Either half may be missing. */
 export interface Written {
@@ -104,6 +105,7 @@ function readClock([, hours, minutes = "00", half]: RegExpExecArray): string | u
 
 /** Reads a date, a time of day or both, as people and spreadsheets write them. Null if it is neither. */
 export function readWritten(typed: string, order: DateOrder, today: string): Written | null {
+  if (typed.length > LONGEST_VALUE) return null;
   if (SERIAL.test(typed)) {
     const days = Number(typed.replace(",", ".")) - SERIAL_OF_1970;
     const moment = iso(Math.round((days * DAY) / MINUTE) * MINUTE);

@@ -9,7 +9,16 @@ import { wallDate } from "@shared/rules/wall-time";
 import type { Geocoder, Place } from "../../integrations/geocoder";
 import type { Cell } from "../../integrations/spreadsheet/sheet";
 import type { Viewer } from "../context";
-import { isNothing, quoted, readBudget, readDegrees, readPhoneCell, readSize, readWeight } from "./cells";
+import {
+  isNothing,
+  LONGEST_VALUE,
+  quoted,
+  readBudget,
+  readDegrees,
+  readPhoneCell,
+  readSize,
+  readWeight,
+} from "./cells";
 import { readWritten, toInstant, type Written } from "./dates";
 import type { Table, TableRow, Values } from "./table";
 import { EXAMPLE_DESCRIPTION } from "./template";
@@ -43,7 +52,10 @@ function take<Value>(
 ): Value | undefined {
   const cell = draft.values[field];
   if (cell === undefined) return undefined;
-  const { value, problem } = read(cell);
+  const isTooLong = !field.endsWith("_pin") && String(cell).length > LONGEST_VALUE;
+  const { value, problem } = isTooLong
+    ? { problem: `${quoted(cell)} is too long for this column.` }
+    : read(cell);
   if (problem) draft.problems[field] = problem;
   return value;
 }
