@@ -78,7 +78,8 @@ function GoogleMap(props: PinMapProps): ReactElement {
         toolbarEnabled={false}
         onMapLoaded={() => (view.current.hasTiles = true)}
         onRegionChangeComplete={(region) => (view.current.region = region)}
-        onPress={editing && place}
+        // A tap on a pin reaches the map too, and is no wish to move one.
+        onPress={(event) => editing && event.nativeEvent.action !== "marker-press" && place(event)}
         onPoiClick={editing && place}
       >
         {pickup && dropoff && (

@@ -8,7 +8,11 @@ import { server } from "./outside";
 function status(permission: Permission) {
   const granted = isGranted(permission);
   const answered = device.asked.has(permission);
-  return { granted, canAskAgain: granted || !answered, status: granted ? "granted" : answered ? "denied" : "undetermined" };
+  return {
+    granted,
+    canAskAgain: granted || !answered,
+    status: granted ? "granted" : answered ? "denied" : "undetermined",
+  };
 }
 
 async function ask(permission: Permission) {
@@ -46,7 +50,14 @@ class Entry {
   get exists() {
     return this.held.length > 0;
   }
+  get size() {
+    return device.texts.get(this.uri)?.length ?? 0;
+  }
   create() {}
+  write(text: string) {
+    device.files.add(this.uri);
+    device.texts.set(this.uri, text);
+  }
   delete() {
     for (const uri of this.held) device.files.delete(uri);
   }
@@ -66,7 +77,8 @@ export const DEVICE_MODULES: Record<string, object> = {
   "expo-crypto": {
     randomUUID,
     CryptoDigestAlgorithm: { SHA256: "sha256" },
-    digestStringAsync: async (algorithm: string, text: string) => createHash(algorithm).update(text).digest("hex"),
+    digestStringAsync: async (algorithm: string, text: string) =>
+      createHash(algorithm).update(text).digest("hex"),
   },
   "expo-secure-store": {
     async getItemAsync(key: string) {
@@ -107,8 +119,15 @@ export const DEVICE_MODULES: Record<string, object> = {
     launchImageLibraryAsync: () => pick("library"),
   },
   "expo-image-manipulator": { ImageManipulator: { manipulate: () => editor }, SaveFormat: { JPEG: "jpeg" } },
-  "expo-file-system": { File: Entry, Directory: Entry, Paths: { document: "file:///documents", cache: "file:///cache" } },
-  "@react-native-community/datetimepicker": { default: "DateTimePicker", DateTimePickerAndroid: { open: jest.fn() } },
+  "expo-file-system": {
+    File: Entry,
+    Directory: Entry,
+    Paths: { document: "file:///documents", cache: "file:///cache" },
+  },
+  "@react-native-community/datetimepicker": {
+    default: "DateTimePicker",
+    DateTimePickerAndroid: { open: jest.fn() },
+  },
   "react-native-maps": { default: "MapView", Marker: "Marker", Polyline: "Polyline" },
   "@notifee/react-native": {
     AndroidImportance: { HIGH: 4 },

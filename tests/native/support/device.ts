@@ -12,6 +12,8 @@ const factoryFresh = () => ({
   keychainLocked: false,
   keychain: new Map<string, string>(),
   files: new Set<string>(),
+  /** What the text files hold, by address. Any other file is a photo. */
+  texts: new Map<string, string>(),
   /** Where each photo came from. */
   pickers: [] as ("camera" | "library")[],
   notifications: [] as Notification[],
@@ -30,11 +32,16 @@ export const handlers = {
   network: new Set<(state: { isConnected: boolean }) => void>(),
 };
 
-export const isGranted = (permission: Permission) => device.asked.has(permission) && !device.denies.has(permission);
+export const isGranted = (permission: Permission) =>
+  device.asked.has(permission) && !device.denies.has(permission);
 
-export const fixAt = ({ lat, lng }: Point, timestamp = Date.now()) => ({ coords: { latitude: lat, longitude: lng, accuracy: 5 }, timestamp });
+export const fixAt = ({ lat, lng }: Point, timestamp = Date.now()) => ({
+  coords: { latitude: lat, longitude: lng, accuracy: 5 },
+  timestamp,
+});
 
 /** The system hands positions to every location task that is running. */
 export async function deliverFixes(...locations: ReturnType<typeof fixAt>[]) {
-  for (const name of device.runningTasks) await handlers.tasks.get(name)!({ data: { locations }, error: null });
+  for (const name of device.runningTasks)
+    await handlers.tasks.get(name)!({ data: { locations }, error: null });
 }
