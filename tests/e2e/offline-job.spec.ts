@@ -1,5 +1,6 @@
+import type { Route } from "@playwright/test";
 import { routes } from "@shared/contract";
-import { HOUR, MINUTE } from "@shared/rules/time";
+import { HOUR, MINUTE, SECOND } from "@shared/rules/time";
 import { BRADFORD, LEEDS, otherCode } from "../support/world";
 import { expect, expectAccessible, screenshot, test } from "./support";
 import {
@@ -208,4 +209,21 @@ test("signing out with work waiting warns first, and leaves none of it", async (
   await expect(button(page, "Sign in")).toBeVisible();
   const left = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
   await expect.poll(left).not.toMatch(new RegExp(`${request.id}|\\.jpg`));
+});
+
+test("on a stalled connection the Operator is not kept at the door", async ({ server, open }) => {
+  const { vendor, operator, request } = await server.job("awarded");
+  const page = await open(operator, `/operator/jobs/${request.id}`, { at: LEEDS, before: (fresh) => fresh.clock.install() });
+  await button(page, "Skip to the pickup code").click();
+  const held = new Promise<Route>((resolve) => void page.context().route("**/moves", resolve, { times: 1 }));
+  await enterCode(page, "Pickup", request.pickup_code);
+  const call = await held;
+  await expect(page.getByText("Checking the code…")).toBeVisible();
+  await page.clock.fastForward(6 * SECOND);
+  await expect(page.getByText("Saved, not verified.")).toBeVisible();
+  await button(page, "Start trip").click();
+
+  await call.continue();
+  await expect(page.getByText("Saved, not verified.")).toBeHidden();
+  await expect.poll(() => server.detail(vendor, request)).toMatchObject({ status: "in_transit" });
 });
