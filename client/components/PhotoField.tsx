@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
-import { pickPhoto, type PhotoSource } from "@/platform/photos";
+import type { ReactElement, ReactNode } from "react";
+import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 import { Labelled, type LabelledProps } from "./Labelled";
@@ -17,20 +17,10 @@ interface Props extends LabelledProps {
 }
 
 export function PhotoField({ value, path, onChange, children, error, ...labelled }: Props): ReactElement {
-  const [busy, setBusy] = useState<PhotoSource | null>(null);
-  const [failure, setFailure] = useState<string>();
-
-  const pick = (source: PhotoSource): void => {
-    setBusy(source);
-    setFailure(undefined);
-    pickPhoto(source)
-      .then((id) => id && onChange(id))
-      .catch(({ message }: Error) => setFailure(message))
-      .finally(() => setBusy(null));
-  };
+  const { pick, busy, error: failure } = usePhotoPicker(onChange);
 
   return (
-    <Labelled {...labelled} error={failure ?? error}>
+    <Labelled {...labelled} error={failure?.message ?? error}>
       <Photo label={labelled.label} kept={value} path={path} />
       {children}
       <Row>

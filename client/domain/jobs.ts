@@ -18,7 +18,7 @@ export const STEP_WORDS = {
   delivered: "Enter delivery code",
 } as const;
 
-export type NextStep = keyof typeof STEP_WORDS;
+type NextStep = keyof typeof STEP_WORDS;
 
 const ROAD_ORDER = Object.keys(STEP_WORDS) as NextStep[];
 

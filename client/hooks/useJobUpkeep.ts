@@ -14,7 +14,7 @@ import { useActiveRequests, useJobs } from "./useJobs";
 import { eventsQuery, requestQuery } from "./useRequest";
 
 /** Saves every active job on the device, so that it can be run, or its codes shown, from a cold start offline. */
-export function useSavedJobs(): void {
+export function useSavedJobs(withLogs: boolean): void {
   const { data, dataUpdatedAt } = useActiveRequests();
   useEffect(() => {
     let current = true;
@@ -24,14 +24,14 @@ export function useSavedJobs(): void {
         // Fetches only what is missing, or what an event has marked as changed.
         await Promise.all([
           queryClient.prefetchQuery({ ...requestQuery(id), staleTime: Infinity }),
-          queryClient.prefetchQuery({ ...eventsQuery(id), staleTime: Infinity }),
+          withLogs && queryClient.prefetchQuery({ ...eventsQuery(id), staleTime: Infinity }),
         ]);
       }
     })();
     return () => {
       current = false;
     };
-  }, [data, dataUpdatedAt]);
+  }, [data, dataUpdatedAt, withLogs]);
 }
 
 /** Clears the queue of jobs that are over and no longer listed. */

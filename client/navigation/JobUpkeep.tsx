@@ -28,8 +28,9 @@ function OperatorUpkeep({ navigation, showing }: Props): null {
 
 /** The work that goes on behind every screen. A component of its own, so that it redraws nothing else. */
 export function JobUpkeep(props: Props): ReactElement | null {
-  useSavedJobs();
-  return useProfile().role === "operator" ? <OperatorUpkeep {...props} /> : null;
+  const isOperator = useProfile().role === "operator";
+  useSavedJobs(isOperator);
+  return isOperator ? <OperatorUpkeep {...props} /> : null;
 }
 
 export function JobsBadge({ style }: { style?: StyleProp<ViewStyle> }): ReactElement {

@@ -16,7 +16,7 @@ export const POSITION = { lat: 53.79512345, lng: -1.60123456 };
 export const actsOnAccount = ({ method, access }: Route) =>
   method !== "get" && (access === "public" || access === "account");
 
-export interface Cast {
+interface Cast {
   vendor: User;
   operator: User;
   loser: User;

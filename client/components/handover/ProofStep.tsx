@@ -1,21 +1,12 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Button, Card, ErrorNotice, Row, Text } from "@/components";
 import { Photo } from "@/components/Photo";
 import type { JobRun } from "@/hooks/useJobRun";
-import { pickPhoto, type PhotoSource } from "@/platform/photos";
+import { usePhotoPicker } from "@/hooks/usePhotoPicker";
 import { StepCard } from "./StepCard";
 
 function PhotoButtons({ job, again }: { job: JobRun; again?: boolean }): ReactElement {
-  const [busy, setBusy] = useState<PhotoSource | null>(null);
-  const [error, setError] = useState<Error | null>(null);
-  const pick = (source: PhotoSource): void => {
-    setBusy(source);
-    setError(null);
-    pickPhoto(source)
-      .then((photo) => (photo ? job.setPhoto(photo) : false))
-      .catch(setError)
-      .finally(() => setBusy(null));
-  };
+  const { pick, busy, error } = usePhotoPicker(job.setPhoto);
   const camera = { icon: "camera", loading: busy === "camera", onPress: () => pick("camera") } as const;
   const library = { loading: busy === "library", onPress: () => pick("library") };
   return (

@@ -10,9 +10,11 @@ function RatingLine({ title, rating }: { title: string; rating?: Rating }): Reac
   return (
     <Stack gap="xs">
       <Row between>
-        <Text variant="small" color="muted">
-          {title}
-        </Text>
+        <Stack grow>
+          <Text variant="small" color="muted">
+            {title}
+          </Text>
+        </Stack>
         {rating ? (
           <Stars value={rating.stars} />
         ) : (
