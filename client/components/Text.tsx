@@ -40,7 +40,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   // In a row, long text wraps instead of pushing its neighbours out.
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: "600" },
   center: { textAlign: "center" },
 });

@@ -74,6 +74,11 @@ export function formatDistance(metres: number): string {
   return `${(metres / 1000).toFixed(digits).replace(".", DECIMAL_MARK)} km`;
 }
 
+/** Keeps words on one line. */
+export function unbroken(words: string): string {
+  return words.replaceAll(" ", "\u00a0");
+}
+
 export function capitalize(words: string): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }

@@ -10,7 +10,6 @@ import { serverNow } from "@/lib/clock";
 import { showRefusal } from "@/lib/form-errors";
 import { useReadingPause } from "./useReadingPause";
 import { showRequest } from "./useRequest";
-import { useToast } from "./useToast";
 import { useWrite } from "./useWrite";
 
 type Typed = Record<keyof BidFields, string>;
@@ -58,11 +57,10 @@ function startingValues(request: RequestDetail, bid: Bid | null): Typed {
 
 /** Places the Operator's bid on a request, or edits the one that is pending. */
 export function useBidForm(request: RequestDetail): BidForm {
-  const toast = useToast();
   const pending = request.my_bid?.status === "pending" ? request.my_bid : null;
   const [editing, setEditing] = useState(false);
   const [seenVersion, setSeenVersion] = useState(request.version);
-  const reading = useReadingPause(request.version);
+  const reading = useReadingPause(request.version, seenVersion);
   const form = useForm({
     resolver: resolverFor(request.currency),
     defaultValues: startingValues(request, pending),
@@ -71,7 +69,6 @@ export function useBidForm(request: RequestDetail): BidForm {
   const callbacks = {
     onSuccess: (my_bid: Bid) => {
       showRequest({ ...request, my_bid });
-      toast.show(pending ? "Bid updated" : "Bid placed", { tone: "success" });
       setSeenVersion(request.version);
       setEditing(false);
     },

@@ -26,6 +26,7 @@ export function AcceptDialog({ request, chosen, onClose }: Props): ReactElement 
   const bids = useBids(request.id).data ?? [chosen];
   const current = bids.find(({ id }) => id === chosen.id);
   const bid = current ?? chosen;
+  // From the start too: the second half of a double tap on the row would land on the confirm button.
   const reading = useReadingPause(bid.version);
   const accept = useWrite(routes.acceptBid, {
     onSuccess: (awarded) => {

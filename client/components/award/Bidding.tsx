@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useFormState } from "react-hook-form";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import type { RequestDetail } from "@shared/contract/views";
 import { pinOf } from "@shared/rules/distance";
 import { Button, ErrorNotice, Notice, Row, Screen, Stack, Text } from "@/components";
@@ -21,6 +22,12 @@ export function Bidding({ request }: { request: RequestDetail }): ReactElement {
   const { errors } = useFormState({ control: bidding.form.control });
   const [withdrawing, setWithdrawing] = useState(false);
   const { pending, writing } = bidding;
+
+  // The form and the bid take turns near the top, which may have been scrolled away.
+  const page = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0 });
+  }, [writing]);
 
   const buttons = writing ? (
     <>
@@ -60,10 +67,10 @@ export function Bidding({ request }: { request: RequestDetail }): ReactElement {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} scrollRef={page}>
       <RequestCard request={request} />
       <Row between wrap>
-        <Text variant="figure" color="accent" role="heading">
+        <Text variant="figure" color="accent" role="heading" aria-live="polite">
           {writing ? "Your bid" : "Bid placed"}
         </Text>
         <Countdown lead="Closes" closesAt={request.bidding_closes_at} />

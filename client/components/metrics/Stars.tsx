@@ -9,7 +9,7 @@ import { plural } from "@/domain/format";
 const SCALE = [1, 2, 3, 4, 5];
 
 /** The icon font has no filled star. */
-function Star({ filled, size }: { filled: boolean; size: number }): ReactElement {
+export function Star({ filled, size }: { filled: boolean; size: number }): ReactElement {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>

@@ -12,7 +12,10 @@ export function BidTerms({ bid }: { bid: Bid }): ReactElement {
   const { when } = useFormat();
   return (
     <>
-      <Text variant="small">{`Pickup ${when(bid.pickup_eta)} · delivery ${when(bid.delivery_eta)}`}</Text>
+      <Row wrap gap="none">
+        <Text variant="small">{`Pickup ${when(bid.pickup_eta)} · `}</Text>
+        <Text variant="small">{`delivery ${when(bid.delivery_eta)}`}</Text>
+      </Row>
       {bid.note ? <Text variant="small" color="muted">{`“${bid.note}”`}</Text> : null}
     </>
   );

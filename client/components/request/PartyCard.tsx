@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
 import type { Party } from "@shared/contract/account";
-import { Avatar, Card, Icon, IconButton, Row, Stack, Text } from "@/components";
+import { Avatar, Card, IconButton, Row, Stack, Text } from "@/components";
+import { Star } from "@/components/metrics/Stars";
 import { plural } from "@/domain/format";
 import { VEHICLE_WORDS } from "@/domain/status";
 import { callPhone } from "@/platform/other-apps";
@@ -22,7 +23,7 @@ export function PartyHeading({ party }: { party: Party }): ReactElement {
           {business_name}
         </Text>
         <Row gap="xs">
-          <Icon name="star" size={14} color="warning" />
+          <Star filled={rating_avg !== null} size={15} />
           <Text variant="small" color="muted">
             {standing.filter(Boolean).join(" · ")}
           </Text>

@@ -5,7 +5,7 @@ import { routeMetres } from "@shared/rules/distance";
 import { isOverdue, lateBy } from "@shared/rules/lifecycle";
 import { Card, Divider, Icon, Pill, Row, Text, type IconName } from "@/components";
 import { spacing } from "@/constants/theme";
-import { plural } from "@/domain/format";
+import { plural, unbroken } from "@/domain/format";
 import { STATUS_LOOK, type Look } from "@/domain/status";
 import { useClock } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
@@ -30,7 +30,9 @@ export function RequestCard({ request, onPress, pill, children }: Props): ReactE
   const bids = status === "open" ? full?.bid_count : 0;
   const look: Look = pill ?? (bids ? { label: plural(bids, "bid"), tone: "info" } : STATUS_LOOK[status]);
   const approximate = full?.pickup_precision === "city" || full?.dropoff_precision === "city";
-  const length = full ? ` · ${format.distance(routeMetres(full))}${approximate ? " (approximate)" : ""}` : "";
+  const length = full
+    ? ` · ${unbroken(format.distance(routeMetres(full)))}${approximate ? " (approximate)" : ""}`
+    : "";
 
   return (
     <Card onPress={onPress} testID="request-card">
