@@ -40,3 +40,8 @@ export function foundPin({ address, lat, lng, precision, area, region, town_only
 export function knownPin({ address, lat, lng, precision }: KnownPlace): AddressPin {
   return { address, lat, lng, kind: precision === "exact" ? "door" : "guess" };
 }
+
+/** "Leeds, England, GB": enough to tell towns of one name apart. */
+export function placeName({ area, region, country }: Place): string {
+  return [...new Set([area, region, country])].filter(Boolean).join(", ");
+}

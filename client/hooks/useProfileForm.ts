@@ -9,6 +9,7 @@ import { profileFields, profileProblems } from "@shared/rules/profile";
 import { api, ApiError } from "@/lib/api";
 import { showRefusal } from "@/lib/form-errors";
 import { keepProfile } from "./useAccount";
+import { resolvePlace } from "./usePlaces";
 
 /** The phone is as typed, and is read once the base city has given its country. */
 const typedProfile = profileFields
@@ -39,27 +40,17 @@ export function useProfileForm(role: Role, existing?: Profile, onSaved?: () => v
   const save = async (values: ProfileValues): Promise<void> => {
     // Looking an unchanged city up again could only move it.
     const unmoved = existing?.base_city === values.base_city;
-    const { country } = unmoved
-      ? existing
-      : await api(routes.resolveAddress, { query: { q: values.base_city } });
-    const phone = readPhone(values.phone, country);
+    const town = unmoved ? existing : await resolvePlace(values.base_city);
+    if (!town) return form.setError("base_city", { message: "We do not know that town. Try the nearest larger one." });
+    const phone = readPhone(values.phone, town.country);
     if (phone.problem !== undefined)
-      return showRefusal(form, { fields: { phone: phone.problem }, message: "" });
+      return form.setError("phone", { message: phone.problem }, { shouldFocus: true });
     const body = { ...values, phone: phone.value };
-    const changes = { ...body, role: undefined, base_city: unmoved ? undefined : body.base_city };
-    await keepProfile(await (existing ? api(routes.editProfile, { body: changes }) : create(body)));
+    await keepProfile(await (existing ? api(routes.editProfile, { body }) : create(body)));
     onSaved?.();
   };
 
-  const refuse = (error: ApiError): void =>
-    showRefusal(
-      form,
-      error.code === "address_not_found"
-        ? { fields: { base_city: "We do not know that town. Try the nearest larger one." }, message: "" }
-        : error,
-    );
-
-  return { form, submit: form.handleSubmit((values) => save(values).catch(refuse)) };
+  return { form, submit: form.handleSubmit((values) => save(values).catch((error: ApiError) => showRefusal(form, error))) };
 }
 
 /** An earlier try may have worked though its answer was lost, or another device got there first. */

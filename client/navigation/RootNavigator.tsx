@@ -8,9 +8,9 @@ import type { StackParams } from "@/constants/routes";
 import { useSession } from "@/contexts/SessionContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { paintSystem } from "@/platform/system-look";
-import { RoleSetupScreen } from "@/screens/auth/RoleSetupScreen";
 import { SignInScreen } from "@/screens/auth/SignInScreen";
 import { SignUpScreen } from "@/screens/auth/SignUpScreen";
+import { later, preloadScreens } from "./later";
 import { roleLinks, SETUP_LINKS, SIGNED_OUT_LINKS, stateFromUrl } from "./links";
 import { OPERATOR_SCREENS } from "./operator-screens";
 import { RoleNavigator } from "./RoleNavigator";
@@ -19,6 +19,8 @@ import { VENDOR_SCREENS } from "./vendor-screens";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+const RoleSetupScreen = later("RoleSetupScreen");
+
 const ROLES = {
   vendor: { screens: VENDOR_SCREENS, links: roleLinks("vendor", VENDOR_SCREENS) },
   operator: { screens: OPERATOR_SCREENS, links: roleLinks("operator", OPERATOR_SCREENS) },
@@ -26,6 +28,7 @@ const ROLES = {
 
 function Container(props: ComponentProps<typeof NavigationContainer<StackParams>>): ReactElement {
   const { colors, dark } = useTheme();
+  useEffect(preloadScreens, []);
   const base = dark ? DarkTheme : DefaultTheme;
   useEffect(() => paintSystem(colors.page, dark), [colors.page, dark]);
   return (

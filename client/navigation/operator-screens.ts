@@ -1,29 +1,23 @@
 import { MarketplaceScreen } from "@/screens/operator/MarketplaceScreen";
-import { MyBidsScreen } from "@/screens/operator/MyBidsScreen";
-import { OperatorRequestScreen } from "@/screens/operator/OperatorRequestScreen";
-import { JobRunScreen } from "@/screens/operator/JobRunScreen";
-import { JobsScreen } from "@/screens/operator/JobsScreen";
 import { COMMON_SCREENS } from "./common-screens";
+import { later } from "./later";
 import type { ScreenMap } from "./screen-map";
 
 export const OPERATOR_SCREENS: ScreenMap = {
   tabs: [
-    {
-      name: "Marketplace",
+    { name: "Marketplace",
       path: "marketplace",
       title: "Marketplace",
       icon: "compass",
       component: MarketplaceScreen,
     },
-    { name: "MyBids", path: "bids", title: "My Bids", icon: "tag", component: MyBidsScreen },
-
-    { name: "Jobs", path: "jobs", title: "Jobs", icon: "truck", component: JobsScreen },
+    { name: "MyBids", path: "bids", title: "My Bids", icon: "tag", component: later("MyBidsScreen") },
+    { name: "Jobs", path: "jobs", title: "Jobs", icon: "truck", component: later("JobsScreen") },
     ...COMMON_SCREENS.tabs,
   ],
   stack: [
-    { name: "OperatorRequest", path: "requests/:id", title: "Request", component: OperatorRequestScreen },
-
-    { name: "JobRun", path: "jobs/:id", title: "Job", component: JobRunScreen, over: "Jobs" },
+    { name: "OperatorRequest", path: "requests/:id", title: "Request", component: later("OperatorRequestScreen") },
+    { name: "JobRun", path: "jobs/:id", title: "Job", component: later("JobRunScreen"), over: "Jobs" },
     ...COMMON_SCREENS.stack,
   ],
 };

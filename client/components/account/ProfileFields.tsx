@@ -1,14 +1,28 @@
+import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { Controller, type Control } from "react-hook-form";
+import { Controller, useWatch, type Control } from "react-hook-form";
 import type { Role } from "@shared/rules/lifecycle";
 import { VEHICLES } from "@shared/rules/profile";
+import { placeName } from "@/domain/address-pin";
 import { VEHICLE_WORDS } from "@/domain/status";
+import { useDebounced } from "@/hooks/useDebounced";
+import { resolvePlace } from "@/hooks/usePlaces";
 import type { ProfileValues } from "@/hooks/useProfileForm";
 import { Chips } from "../Chips";
 import { FormField } from "../Field";
 import { Labelled } from "../Labelled";
 
 const VEHICLE_OPTIONS = VEHICLES.map((value) => ({ value, label: VEHICLE_WORDS[value] }));
+
+/** Says which town the name is taken for, since the currency, the time zone and the phone's country follow from it. */
+function BaseCityField({ control }: { control: Control<ProfileValues> }): ReactElement {
+  const typed = useDebounced(useWatch({ control, name: "base_city" }).trim());
+  const { data: town } = useQuery({ queryKey: ["town", typed], queryFn: () => resolvePlace(typed), enabled: typed !== "" });
+  const hint = town
+    ? `${placeName(town)}. Not that one? Add the region or country.`
+    : "The town that you work from.";
+  return <FormField control={control} name="base_city" label="Base city" hint={hint} autoCapitalize="words" />;
+}
 
 export function ProfileFields({
   role,
@@ -32,13 +46,7 @@ export function ProfileFields({
         label={role === "vendor" ? "Business name" : "Business or fleet name"}
         autoCapitalize="words"
       />
-      <FormField
-        control={control}
-        name="base_city"
-        label="Base city"
-        hint="Add the region or country if several share the name."
-        autoCapitalize="words"
-      />
+      <BaseCityField control={control} />
       <FormField
         control={control}
         name="phone"

@@ -4,7 +4,7 @@ import type { KnownPlace } from "@shared/contract/posting";
 import type { End } from "@shared/rules/distance";
 import { Icon } from "@/components";
 import { isRecipient, matchingPlaces } from "@/domain/address-book";
-import { foundPin, knownPin, pinFor, type AddressPin } from "@/domain/address-pin";
+import { placeName, foundPin, knownPin, pinFor, type AddressPin } from "@/domain/address-pin";
 import { END_WORDS } from "@/domain/request-form";
 import { usePlaces } from "@/hooks/usePlaces";
 import type { Wizard } from "@/hooks/useWizard";
@@ -49,7 +49,7 @@ export function AddressField({ wizard, end, known, onFocus, onDone }: Props): Re
     ...(searching ? towns : []).map((place): Suggestion => ({
       icon: "map-pin",
       title: place.address,
-      detail: [...new Set([place.area, place.region, place.country])].filter(Boolean).join(", "),
+      detail: placeName(place),
       choose: () => settle(foundPin(place)),
     })),
   ];
