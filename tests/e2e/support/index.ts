@@ -1,8 +1,15 @@
-import { test as base, expect, type BrowserContextOptions, type ConsoleMessage, type Page } from "@playwright/test";
+import {
+  test as base,
+  expect,
+  type BrowserContextOptions,
+  type ConsoleMessage,
+  type Page,
+} from "@playwright/test";
 import { require as requireTypeScript } from "tsx/cjs/api";
 import type * as Support from "../../support/server";
 import type { User } from "../../support/world";
 import { startRelay } from "./relay";
+import { signedIn } from "./signed-in";
 
 export { expect };
 export { expectAccessible, screenshot } from "./checks";
@@ -33,17 +40,16 @@ interface Fixtures {
   /** The real server with an empty database, and its clock. */
   server: Support.TestServer;
   /** Opens the app at `path` in a new context, signed in as `user` or signed out. */
-  open: (user: Pick<User, "token" | "profile"> | null, path?: string, options?: OpenOptions) => Promise<Device>;
+  open: (
+    user: Pick<User, "token" | "profile"> | null,
+    path?: string,
+    options?: OpenOptions,
+  ) => Promise<Device>;
 }
 
 /** Chromium logs every answer that is not a success, though a refusal is the app working. */
 const REFUSAL = /^Failed to load resource: the server responded with a status of 4/;
 const LOST_CONNECTION = /^Failed to load resource: net::|^WebSocket connection to/;
-
-function signedIn(origin: string, { token, profile }: Pick<User, "token" | "profile">) {
-  const saved = { "session-token": token, account: JSON.stringify({ version: 1, profile }) };
-  return { cookies: [], origins: [{ origin, localStorage: Object.entries(saved).map(([name, value]) => ({ name, value })) }] };
-}
 
 /** A test fails if a page throws, logs an error, or asks anything of another host. */
 export const test = base.extend<Fixtures>({
@@ -70,15 +76,18 @@ export const test = base.extend<Fixtures>({
       closers.push(() => context.close(), relay.close);
 
       let wasCut = false;
-      const expected = (text: string) => REFUSAL.test(text) || (wasCut && LOST_CONNECTION.test(text)) || tolerate?.test(text);
+      const expected = (text: string) =>
+        REFUSAL.test(text) || (wasCut && LOST_CONNECTION.test(text)) || tolerate?.test(text);
       context.on("console", (message: ConsoleMessage) => {
         const loud = message.type() === "error" || message.type() === "warning";
-        if (loud && !expected(message.text())) faults.push(`Console: ${message.text()} (${message.location().url})`);
+        if (loud && !expected(message.text()))
+          faults.push(`Console: ${message.text()} (${message.location().url})`);
       });
       context.on("weberror", (thrown) => faults.push(`Thrown: ${thrown.error().stack}`));
       context.on("request", (request) => {
         const { protocol, origin } = new URL(request.url());
-        if (protocol.startsWith("http") && ![relay.url, server.url].includes(origin)) faults.push(`Another host: ${request.url()}`);
+        if (protocol.startsWith("http") && ![relay.url, server.url].includes(origin))
+          faults.push(`Another host: ${request.url()}`);
       });
 
       const page = await context.newPage();
