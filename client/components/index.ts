@@ -9,7 +9,7 @@ export { Field, FormField, type FieldProps } from "./Field";
 export { HeaderOptions, HomeHeading } from "./Header";
 export { Icon, IconDisc, type IconName } from "./Icon";
 export { IconButton } from "./IconButton";
-export { Labelled, useInputBox } from "./Labelled";
+export { Labelled } from "./Labelled";
 export { Divider, Row, Stack } from "./Layout";
 export { List } from "./List";
 export { MenuRow } from "./MenuRow";
