@@ -1,6 +1,18 @@
 import { useState, type ReactElement } from "react";
 import type { ImportRow } from "@shared/contract/imports";
-import { Button, Chips, ConfirmDialog, EmptyState, Icon, List, Row, Screen, Stack, Text } from "@/components";
+import {
+  Button,
+  Chips,
+  ConfirmDialog,
+  EmptyState,
+  Icon,
+  List,
+  Notice,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from "@/components";
 import { useProfile } from "@/contexts/SessionContext";
 import { missingFromRows } from "@/domain/import-rows";
 import { NO_TIMES } from "@/domain/time-presets";
@@ -79,6 +91,9 @@ export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactEl
           onPress={() => (options.fixes ? setClosing(true) : onClose())}
         />
       </Row>
+      {query.data && query.isPaused && (
+        <Notice>Your changes are kept, and will show once you are back online.</Notice>
+      )}
       {query.data && <FileChoices preview={query.data} onChoose={choose} />}
       {missing.pickup && <DefaultPickup value={pickup} known={pickups} onChange={setPickup} />}
       {missing.times && <DefaultTimes value={times} onChange={setTimes} />}
@@ -86,8 +101,8 @@ export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactEl
         <Chips
           label="Rows to show"
           options={[
-            { value: "all", label: `All rows · ${rows.length}` },
-            { value: "check", label: `To check · ${toCheck.length}` },
+            { value: "all", label: `All rows · ${rows.length.toLocaleString()}` },
+            { value: "check", label: `To check · ${toCheck.length.toLocaleString()}` },
           ]}
           value={filter}
           onChange={setFilter}
@@ -99,7 +114,8 @@ export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactEl
   return (
     <Stack gap="none" grow>
       <List
-        query={{ ...query, refetch: async () => recheck() }}
+        // Offline the last preview stays, so that its other rows can still be fixed.
+        query={{ ...query, isPlaceholderData: false, refetch: async () => recheck() }}
         header={header}
         items={filter === "all" ? rows : toCheck}
         keyOf={({ line }) => String(line)}
@@ -126,6 +142,7 @@ export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactEl
       {editing && (
         <RowSheet
           row={editing}
+          fixed={options.fixes?.[editing.line]}
           onSave={(cells) => {
             fix(editing.line, cells);
             onFixed();

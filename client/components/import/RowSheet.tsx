@@ -27,15 +27,17 @@ const INPUTS: Partial<Record<ImportField, Partial<FieldProps>>> = {
 
 interface Props {
   row: ImportRow;
+  /** Earlier fixes, which the row may not show yet. */
+  fixed?: Cells;
   /** Only the cells that were changed. */
   onSave: (cells: Cells) => void;
   onClose: () => void;
 }
 
 /** One row's cells to type over, those at fault first. Closing it keeps what was typed. */
-export function RowSheet({ row, onSave, onClose }: Props): ReactElement {
+export function RowSheet({ row, fixed, onSave, onClose }: Props): ReactElement {
   const [changes, setChanges] = useState<Cells>({});
-  const cells = { ...editedCells(row), ...changes };
+  const cells = { ...editedCells(row), ...fixed, ...changes };
   const faulty = EDITED_FIELDS.filter((field) => errorAt(row, field));
   const save = (): void => onSave(changes);
 
