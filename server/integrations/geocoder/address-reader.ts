@@ -61,7 +61,8 @@ export class AddressReader {
     const [isConvincing, isLast, standsAlone] = exact[0]?.rank ?? [];
     if (isConvincing && isLast && standsAlone) return exact;
     const typos = this.spans
-      .filter(({ key }) => key.length >= SHORTEST_TYPO && key.length <= LONGEST_TYPO && !isCommonWord(key))
+      .filter(({ key }) => key.length >= SHORTEST_TYPO && key.length <= LONGEST_TYPO)
+      .filter(({ from, to }) => !this.words.slice(from, to).every(({ key }) => isCommonWord(key)))
       .filter((span) => this.tailAfter(span).isComplete && (span.standsAlone || span.to - span.from === 1))
       // "Leeds, France" has the wrong country, not a slip for Leers.
       .filter(({ key }) => !this.namesCity(key))
@@ -109,6 +110,7 @@ export class AddressReader {
     return {
       spelling,
       letters: span.key.length,
+      words: span.to - span.from,
       standsAlone: span.standsAlone,
       endsPart: endsPart(words, span),
       isLast: this.tailAfter(span).isComplete,

@@ -1,12 +1,14 @@
 /** A town this near the base city comes before any of its name further off, however large. */
 const LOCAL_KM = 50;
 const REGIONAL_KM = 500;
+const GREAT_CITY = 500_000;
 export const CITY = 100_000;
 const TOWN = 10_000;
 const VILLAGE = 1000;
 /** Tacoma was once called Puyallup, but Rome still outweighs Roma in Texas. */
 const ALIAS_WEIGHT = 0.02;
-/** Few words this long are one letter away from a town by chance. */
+/** Most short words are one letter away from some town by chance, and few long ones. */
+const SHORT_WORD = 5;
 const LONG_WORD = 8;
 
 export type Spelling = "exact" | "typo" | "begun";
@@ -15,6 +17,7 @@ export type Spelling = "exact" | "typo" | "begun";
 export interface Evidence {
   spelling: Spelling;
   letters: number;
+  words: number;
   standsAlone: boolean;
   endsPart: boolean;
   /** Only regions and postcodes follow. */
@@ -48,22 +51,26 @@ export function isLocal({ km, population, isAlias }: Candidate): boolean {
   return km <= LOCAL_KM && population >= VILLAGE && !isAlias;
 }
 
+function isBelievableTypo(text: Evidence, town: Candidate): boolean {
+  if (town.isNamedAfterRegion) return false;
+  if (town.isAlias)
+    return text.standsAlone && text.words === 1 && text.letters > SHORT_WORD && town.population >= CITY;
+  if (town.isPlaced) return true;
+  // The last word of "Bad Homburg" is not a slip for Hamburg.
+  if (!text.standsAlone)
+    return text.followsNumber && text.letters > SHORT_WORD && isKnown(town) && town.km <= REGIONAL_KM;
+  if (text.letters <= SHORT_WORD)
+    return town.population >= GREAT_CITY || (isKnown(town) && town.km <= REGIONAL_KM);
+  return isKnown(town) || (text.letters >= LONG_WORD && (isLikely(town) || town.population >= CITY / 2));
+}
+
 /** The weaker the text's evidence, the better known the town must be. Almost any word is a village somewhere. */
 export function isBelievable(text: Evidence, town: Candidate): boolean {
   if (text.spelling === "begun") return true;
-  // The last word of "Bad Homburg" is not a slip for Hamburg.
-  const isLoose = !text.standsAlone && !text.followsNumber && !town.isPlaced;
-  if (text.spelling === "typo") {
-    if (isLoose || town.isNamedAfterRegion) return false;
-    if (town.isAlias) return town.population >= CITY;
-    return (
-      isKnown(town) ||
-      (text.standsAlone && text.letters >= LONG_WORD && (isLikely(town) || town.population >= TOWN))
-    );
-  }
+  if (text.spelling === "typo") return isBelievableTypo(text, town);
   if (text.isCommonWord)
     return text.standsAlone && text.isLast && (isLocal(town) || (town.isPlaced && !town.isAlias));
-  if (isLoose && town.isAlias) return town.km <= LOCAL_KM;
+  if (!text.standsAlone && !text.followsNumber && !town.isPlaced && town.isAlias) return town.km <= LOCAL_KM;
   if (!text.standsAlone || !text.endsPart) return isKnown(town);
   return (
     isLikely(town) || (text.isLast && !town.isNamedAfterRegion && (!town.isAlias || town.population >= TOWN))

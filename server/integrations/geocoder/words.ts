@@ -73,11 +73,11 @@ const JOINED_STREET_ENDING =
 /** These open one, or join it to a name: "Via Roma", "Rue de Lyon". */
 const STREET_OPENINGS = setOf(`rue via viale corso piazza calle carrer avenida avenue av avda paseo plaza rua
   praca boulevard bd quai chemin route place ul ulica aleja strada jalan jl de du des d di da do del della
-  of von van`);
+  of the von van am im der den dem`);
 
 /** These name a spot in a building or a town, though each is also a village somewhere. */
 const SPOTS = setOf(`unit flat suite floor apt building dock gate depot warehouse shop store office home work
-  house farm mill park station airport market church school hospital centre center central downtown town city
+  house farm mill park station airport market church school hospital hall hauptbahnhof centre center central downtown town city
   north south east west here there unknown none same test pickup dropoff`);
 
 export function endsStreet({ key }: Word): boolean {
