@@ -28,7 +28,7 @@ export function readParams(request: Request): Record<string, string> {
   const params: Record<string, string> = {};
   for (const [name, value] of Object.entries(request.params)) {
     const parsed = (PARAMS[name] ?? z.string()).safeParse(value);
-    if (!parsed.success) throw notFound(name === "path" ? "photo" : "id");
+    if (!parsed.success) throw notFound(name === "path" ? "photo" : "item");
     params[name] = parsed.data;
   }
   return params;
