@@ -11,6 +11,7 @@ interface ListQuery extends QueryState {
   data: unknown;
   hasNextPage?: boolean;
   fetchNextPage?: () => Promise<unknown>;
+  rewind?: () => void;
 }
 
 interface Props<Item> extends Pick<FlashListProps<Item>, "getItemType" | "extraData"> {
@@ -65,6 +66,7 @@ export function List<Item>({
       ListFooterComponent={
         <View style={cell}>{waiting ? <QueryPlaceholder query={query} /> : items.length === 0 && empty}</View>
       }
+      onStartReached={query.rewind}
       onEndReached={() => setEndReachedAt(items.length)}
       onEndReachedThreshold={1}
       refreshing={refreshing && query.fetchStatus !== "paused"}

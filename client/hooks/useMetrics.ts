@@ -47,14 +47,19 @@ export function useHistory(query: HistoryQuery): PagedList<typeof routes.listHis
     keys.lists,
     routes.listHistory,
     { query: { ...query, limit: HISTORY_PAGE } },
-    { keepPrevious: true },
+    { keepPrevious: true, archive: true },
   );
 }
 
 export function useFigureRows(
   query: Input<typeof routes.listFigureRows, "query">,
 ): PagedList<typeof routes.listFigureRows> {
-  return usePagedList(keys.lists, routes.listFigureRows, { query: { ...query, limit: HISTORY_PAGE } });
+  return usePagedList(
+    keys.lists,
+    routes.listFigureRows,
+    { query: { ...query, limit: HISTORY_PAGE } },
+    { archive: true },
+  );
 }
 
 export function useExport(query: HistoryQuery): Download {

@@ -28,7 +28,7 @@ export interface Receipt extends Pick<
   time_zone: string;
 }
 
-// On paper the page has a fixed height, within both A4 and Letter, and the photo takes what the text leaves.
+// On paper the page is held within both A4 and Letter: the photo gives way to long text.
 const STYLE = `
   @page { margin: 0; }
   main { max-width: 760px; margin: auto; padding: 24px 16px; font-size: 14px; line-height: 1.4;
@@ -48,9 +48,9 @@ const STYLE = `
   img { width: 100%; height: 320px; object-fit: scale-down; object-position: left top; }
   footer { border-top: 1px solid var(--border); padding-top: 8px; font-size: 12px; }
   @media print {
-    main { max-width: none; height: 100vh; padding: 12mm 16mm; font-size: 10pt; line-height: 1.3; gap: 10px; }
-    figure { flex: 1; min-height: 0; }
-    img { flex: 1; height: 0; min-height: 0; max-height: 110mm; }
+    main { max-width: none; max-height: 275mm; padding: 12mm 16mm; font-size: 10pt; line-height: 1.3; gap: 10px; }
+    figure { min-height: 0; }
+    img { height: 80mm; min-height: 0; }
   }`;
 
 const STEPS: Partial<Record<EventKind, string>> = {

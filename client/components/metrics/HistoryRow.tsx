@@ -27,7 +27,7 @@ function Lines({ title, amount, at, details, look, onPress }: LinesProps): React
   const whole = [capitalize(format.dayTime(at)), ...known];
   const label = [title, amount !== NO_FIGURE && amount, look.label, ...whole].filter(Boolean).join(", ");
   return (
-    <Card onPress={onPress} label={label} style={styles.card}>
+    <Card onPress={onPress} label={label} style={styles.card} testID="history-row">
       <Row between gap="md">
         <Text variant="strong" numberOfLines={1}>
           {title}

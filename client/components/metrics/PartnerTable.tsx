@@ -12,7 +12,7 @@ import { formatMoney, plural } from "@/domain/format";
 import { usePartners } from "@/hooks/useMetrics";
 import { useWide } from "@/hooks/useWide";
 
-const SHORT = 3;
+const SHORT = 4;
 
 const WORDS = {
   vendor: { title: "Your couriers", money: "Spend" },

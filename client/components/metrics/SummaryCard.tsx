@@ -10,6 +10,9 @@ import { rangeName } from "@/domain/period";
 
 const ARROWS = { up: "arrow-up-right", down: "arrow-down-right", same: "minus" } as const;
 
+/** A longer amount takes a whole row, so that it is never broken. */
+const HALF_ROW_CHARACTERS = 9;
+
 const isTotal = ({ figure }: Tile): boolean => figure === "total_spend" || figure === "earnings";
 
 function spoken({ figure, value, parts, change }: Tile): string {
@@ -40,8 +43,10 @@ function ChangeLine({
 export function TileValue({ tile, comparedWith }: { tile: Tile; comparedWith?: string }): ReactElement {
   return (
     <>
-      <Row gap="none" align="baseline" wrap style={styles.value}>
-        <Text variant="figure">{tile.value}</Text>
+      <Row gap="none" align="baseline" wrap>
+        <Text variant="figure" style={styles.value}>
+          {tile.value}
+        </Text>
         <Text variant="caption" color="muted">
           {tile.parts}
         </Text>
@@ -77,7 +82,11 @@ export function SummaryCard({ metrics, onOpen, style }: Props): ReactElement {
         {tiles
           .filter((tile) => !isTotal(tile))
           .map((tile) => (
-            <Touchable key={keyOf(tile)} {...button(tile)} style={styles.tile}>
+            <Touchable
+              key={keyOf(tile)}
+              {...button(tile)}
+              style={[styles.tile, tile.value.length > HALF_ROW_CHARACTERS && styles.wholeRow]}
+            >
               <Text variant="small" color="muted">
                 {FIGURE_WORDS[tile.figure].label}
               </Text>
@@ -108,9 +117,9 @@ export function SummaryCard({ metrics, onOpen, style }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, alignContent: "flex-start" },
-  // A large amount takes the whole row, and is never broken.
-  tile: { flexGrow: 1, minWidth: "46%", maxWidth: "100%", minHeight: sizes.touch },
-  value: { columnGap: 6 },
+  tile: { flexGrow: 1, flexBasis: "40%", minHeight: sizes.touch },
+  wholeRow: { flexBasis: "100%" },
+  value: { marginRight: 6 },
   total: { minHeight: sizes.touch, flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   sum: { flexGrow: 1, maxWidth: "100%" },
 });

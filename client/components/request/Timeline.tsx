@@ -36,9 +36,11 @@ function entryOf(event: StatusEvent, request: RequestDetail | null, format: Form
 export function Timeline({
   requestId,
   waiting = [],
+  readOnly,
 }: {
   requestId: string;
   waiting?: readonly WaitingStep[];
+  readOnly?: boolean;
 }): ReactElement {
   const format = useFormat();
   const events = useQuery(eventsQuery(requestId));
@@ -66,7 +68,7 @@ export function Timeline({
         <Text variant="label" role="heading">
           Status log
         </Text>
-        {request?.operator && (
+        {request?.operator && !readOnly && (
           <Button title="Add note" variant="outline" small icon="plus" onPress={() => setNoting(true)} />
         )}
       </Row>

@@ -19,6 +19,7 @@ import { HistoryFilters, isFiltered, NO_FILTERS, type Filters } from "@/componen
 import { HistoryRow } from "@/components/metrics/HistoryRow";
 import { Overview } from "@/components/metrics/Overview";
 import { PeriodPicker } from "@/components/metrics/PeriodPicker";
+import { isStandingIn } from "@/components/QueryView";
 import { isQuiet } from "@/domain/figures";
 import { formatDuration } from "@/domain/format";
 import { periodFromParams, periodToParams } from "@/domain/period";
@@ -70,7 +71,10 @@ export function MetricsScreen(): ReactElement {
   };
 
   const filtered = isFiltered(filters);
-  const hasHistory = filtered || history.items.length > 0 || (metrics.data && !isQuiet(metrics.data));
+  // Until either has its answer, the list's placeholder speaks for the whole screen.
+  const answered = [metrics, history].some((one) => one.data && !isStandingIn(one));
+  const hasHistory =
+    answered && (filtered || history.items.length > 0 || (metrics.data && !isQuiet(metrics.data)));
   const cannotExport = !online || history.items.length === 0;
 
   const header = (
@@ -92,22 +96,24 @@ export function MetricsScreen(): ReactElement {
             />
           )}
         </Row>
-        <QueryView query={metrics} inline>
-          {(figures) => (
-            <>
-              {(!online || metrics.error) && <AgeNotice asOf={figures.as_of} />}
-              <Overview
-                metrics={figures}
-                period={period}
-                chosenWeek={week}
-                onWeek={(bar) =>
-                  bar.start === week?.start ? setFilters(NO_FILTERS) : showDeliveries({ week: bar })
-                }
-                onPartner={(chosen) => showDeliveries({ partner: chosen })}
-              />
-            </>
-          )}
-        </QueryView>
+        {answered && (
+          <QueryView query={metrics} inline>
+            {(figures) => (
+              <>
+                {(!online || metrics.error) && <AgeNotice asOf={figures.as_of} />}
+                <Overview
+                  metrics={figures}
+                  period={period}
+                  chosenWeek={week}
+                  onWeek={(bar) =>
+                    bar.start === week?.start ? setFilters(NO_FILTERS) : showDeliveries({ week: bar })
+                  }
+                  onPartner={(chosen) => showDeliveries({ partner: chosen })}
+                />
+              </>
+            )}
+          </QueryView>
+        )}
       </Stack>
       {hasHistory && <HistoryFilters value={filters} onChange={setFilters} />}
     </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { isDetail, type RequestDetail } from "@shared/contract/views";
-import { Button, DetailTable, EmptyState, HeaderOptions, QueryView, Screen } from "@/components";
+import { Button, Card, DetailTable, EmptyState, HeaderOptions, QueryView, Screen, Text } from "@/components";
 import { Ratings } from "@/components/metrics/Ratings";
 import { Photo } from "@/components/Photo";
 import { BidList } from "@/components/request/BidList";
@@ -77,8 +77,15 @@ function Record({ request }: { request: RequestDetail }): ReactElement {
       <StatusNotice request={request} />
       <Terms request={request} />
       <Ratings request={request} />
-      <Timeline requestId={request.id} />
-      <Photo label="Proof photo" path={request.proof_photo_path} />
+      <Timeline requestId={request.id} readOnly />
+      {delivered && (
+        <Card>
+          <Text variant="label" role="heading">
+            Proof photo
+          </Text>
+          <Photo label="Proof photo" path={request.proof_photo_path} />
+        </Card>
+      )}
       <RequestFacts request={request} />
       {isVendor && <BidList request={request} />}
     </Screen>
