@@ -41,7 +41,7 @@ export function knownPin({ address, lat, lng, precision }: KnownPlace): AddressP
   return { address, lat, lng, kind: precision === "exact" ? "door" : "guess" };
 }
 
-/** "Leeds, England, GB": enough to tell towns of one name apart. */
-export function placeName({ area, region, country }: Place): string {
-  return [...new Set([area, region, country])].filter(Boolean).join(", ");
+/** "Leeds, England, United Kingdom": enough to tell towns of one name apart. */
+export function placeName({ area, region }: Place): string {
+  return [...new Set([area, region])].filter(Boolean).join(", ");
 }

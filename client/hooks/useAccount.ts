@@ -1,5 +1,6 @@
 import { routes } from "@shared/contract";
 import type { Profile } from "@shared/contract/account";
+import { SECOND } from "@shared/rules/time";
 import { api } from "@/lib/api";
 import { queryClient } from "@/lib/query-client";
 import { keys } from "@/lib/query-keys";
@@ -13,6 +14,7 @@ export async function keepProfile(profile: Profile): Promise<void> {
 
 /** Works offline too: the device then forgets a token that the server has not revoked. */
 export async function signOut(): Promise<void> {
-  await api(routes.signOut).catch(() => undefined);
+  const patience = new Promise((resolve) => setTimeout(resolve, 3 * SECOND));
+  await Promise.race([api(routes.signOut).catch(() => undefined), patience]);
   await endSession();
 }

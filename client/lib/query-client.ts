@@ -1,6 +1,6 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
 import { DAY } from "@shared/rules/time";
-import { useSessionStore } from "@/stores/session";
+import { onSignOut, useSessionStore } from "@/stores/session";
 import { ApiError } from "./api-error";
 
 declare module "@tanstack/react-query" {
@@ -25,6 +25,8 @@ export const queryClient = new QueryClient({
   },
 });
 
+// A session can also end while the app is closed, and its saved answers are then read back at the next start.
+onSignOut(() => queryClient.clear());
 useSessionStore.subscribe((session, before) => {
   if (before.token && session.token !== before.token) queryClient.clear();
 });

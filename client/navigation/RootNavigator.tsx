@@ -51,21 +51,21 @@ function Container(props: ComponentProps<typeof NavigationContainer<StackParams>
 export function RootNavigator(): ReactElement {
   const { token, profile } = useSession();
 
-  // A link followed while signed out is opened after signing in.
-  const [wanted, setWanted] = useState<string | null>(null);
-  const [launchedSignedOut] = useState(!profile);
+  // The link that started the app waits for a sign-in, and is followed only once.
+  const [launchLink, setLaunchLink] = useState<string | null>(null);
+  const [followed, setFollowed] = useState(false);
   useEffect(() => {
-    if (launchedSignedOut) void Linking.getInitialURL().then(setWanted);
-  }, [launchedSignedOut]);
+    void Linking.getInitialURL().then(setLaunchLink);
+  }, []);
 
   if (profile) {
     const { screens, links } = ROLES[profile.role];
     return (
       <Container
         key={profile.id}
-        linking={links}
-        initialState={wanted ? stateFromUrl(wanted, links) : undefined}
-        onReady={() => setWanted(null)}
+        linking={followed ? { ...links, getInitialURL: () => null } : links}
+        initialState={launchLink && !followed ? stateFromUrl(launchLink, links) : undefined}
+        onReady={() => setFollowed(true)}
       >
         <RoleNavigator {...screens} />
       </Container>

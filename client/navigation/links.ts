@@ -30,7 +30,7 @@ export const SIGNED_OUT_LINKS: Links = {
 
 export const SETUP_LINKS: Links = { prefixes: PREFIXES, config: { screens: { RoleSetup: "welcome/setup" } } };
 
-/** The screen of this role that `url` names, if any. */
+/** The screen of this role that `url` names, or else its first tab. */
 export function stateFromUrl(url: string, links: Links): ReturnType<typeof getStateFromPath> {
-  return getStateFromPath(url.replace(/^https?:\/\/[^/]+|^courier:\/\//, ""), links.config);
+  return links.getStateFromPath?.(url.replace(/^https?:\/\/[^/]+|^courier:\/\//, ""), links.config);
 }

@@ -126,3 +126,18 @@ test("an account cannot be deleted during a job; afterwards the other party keep
   await expect(record.getByText(/Deleted/).first()).toBeVisible();
   await expect(record.getByText("Aire Valley Vans")).toHaveCount(0);
 });
+
+test("a session that ended while the app was closed leaves nothing for the next account either", async ({ server, open }) => {
+  const { vendor, request } = await server.job("awarded");
+  const next = await server.vendor();
+  const page = await open(vendor);
+  await expect.poll(() => page.evaluate(() => localStorage.getItem("query-cache"))).toContain(request.reference);
+  await page.evaluate(() => localStorage.removeItem("session-token"));
+  await page.reload();
+
+  // With no answer to replace it, a cached list would stay on screen.
+  await page.route("**/requests?*", () => undefined);
+  await signIn(page, next.email);
+  await expect(page.getByRole("progressbar", { name: "Loading" })).toBeVisible();
+  await expect(page.getByText(request.reference)).toHaveCount(0);
+});
