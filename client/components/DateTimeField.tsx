@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from "react";
-import { iso, MINUTE } from "@shared/rules/time";
-import { fromWallTime, instantsShowing, wallTime, zoneOffset } from "@shared/rules/wall-time";
+import { iso } from "@shared/rules/time";
+import { fromWallTime, instantsShowing, wallTime } from "@shared/rules/wall-time";
 import { useProfile } from "@/contexts/SessionContext";
 import { capitalize } from "@/domain/format";
+import { zoneNote } from "@/domain/zone-note";
 import { useFormat } from "@/hooks/useFormat";
 import { serverNow } from "@/lib/clock";
 import { Chips } from "./Chips";
@@ -13,12 +14,6 @@ interface Props extends LabelledProps, Pick<DateTimeInputProps, "ref" | "onBlur"
   /** An ISO time, or "" for none. */
   value: string;
   onChange: (value: string) => void;
-}
-
-/** "New York time", where the device's own clock would show something else. */
-function zoneNote(epochMs: number, zone: string): string | undefined {
-  if (zoneOffset(epochMs, zone) === -new Date(epochMs).getTimezoneOffset() * MINUTE) return undefined;
-  return `${zone.split("/").pop()?.replaceAll("_", " ")} time`;
 }
 
 /** A date and a time of day in the profile's zone. */

@@ -3,6 +3,7 @@ import {
   Animated,
   Platform,
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -29,8 +30,18 @@ export function Touchable({ style, disabled, ...rest }: Props): ReactElement {
     }).start();
   };
 
+  // react-native-web presses only buttons with the space bar, which is also how a radio is chosen.
+  const spaceBar = rest.role === "radio" && {
+    onKeyDown: (event: GestureResponderEvent & { key: string }): void => {
+      if (event.key !== " ") return;
+      event.preventDefault();
+      rest.onPress?.(event);
+    },
+  };
+
   return (
     <AnimatedPressable
+      {...spaceBar}
       role="button"
       disabled={disabled}
       onPressIn={() => press(true)}

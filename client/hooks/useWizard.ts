@@ -28,6 +28,8 @@ export interface Wizard {
   currency: string;
   upload: PhotoUpload;
   step: number;
+  /** Where Next leads: after a change made from Review, straight back there. */
+  nextStep: number;
   busy: boolean;
   /** What went wrong, where no field is to blame. */
   failure: ApiError | null;
@@ -54,6 +56,8 @@ export function useWizard({ values, step: firstStep, currency, before }: Options
   const { country } = useProfile();
   const online = useOnline();
   const [step, setStep] = useState(firstStep);
+  const [fromReview, setFromReview] = useState(false);
+  const nextStep = fromReview ? STEP.review : Math.min(step + 1, STEP.review);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<ApiError | null>(null);
   const [photoId, setPhotoId] = useState(values.photo_id);
@@ -84,7 +88,8 @@ export function useWizard({ values, step: firstStep, currency, before }: Options
     const place = isSought ? await resolvePlace(address) : null;
     // The Vendor may have typed on, or chosen a pin, while the server was asked.
     const typed = form.getValues();
-    const pin = standingPin(typed, end) ?? pinFor(typed[`${end}_address`], place && foundPin({ ...place, address }));
+    const pin =
+      standingPin(typed, end) ?? pinFor(typed[`${end}_address`], place && foundPin({ ...place, address }));
     if (pin) form.setValue(`${end}_pin`, pin);
   };
   const locate = (end: End): void => void findPin(end).catch(() => undefined);
@@ -123,7 +128,9 @@ export function useWizard({ values, step: firstStep, currency, before }: Options
         formState: { values: true },
         callback: ({ name, values: typed }) => {
           setPhotoId(typed.photo_id);
-          const wrong = WIZARD_STEPS.flatMap(({ fields }) => fields).filter((field) => form.getFieldState(field).invalid);
+          const wrong = WIZARD_STEPS.flatMap(({ fields }) => fields).filter(
+            (field) => form.getFieldState(field).invalid,
+          );
           // A field that is being put right goes quiet at once. Other errors may have depended on it.
           form.clearErrors(wrong.filter((field) => field === name));
           const others = wrong.filter((field) => field !== name);
@@ -143,6 +150,7 @@ export function useWizard({ values, step: firstStep, currency, before }: Options
     currency,
     upload,
     step,
+    nextStep,
     busy,
     failure,
     locate,
@@ -151,12 +159,13 @@ export function useWizard({ values, step: firstStep, currency, before }: Options
     },
     goTo: (chosen) => {
       setFailure(null);
+      setFromReview(step === STEP.review && chosen < STEP.time);
       setStep(chosen);
     },
     next: () =>
       work(async () => {
         const fields = WIZARD_STEPS[step]?.fields ?? [];
-        if (await form.trigger(fields, { shouldFocus: true })) setStep(Math.min(step + 1, STEP.review));
+        if (await form.trigger(fields, { shouldFocus: true })) setStep(nextStep);
       }),
     finish: (send) =>
       work(async () => {

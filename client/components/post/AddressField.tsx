@@ -34,7 +34,8 @@ export function AddressField({ wizard, end, known, onFocus, onDone }: Props): Re
   const searching = focused && !pin && value.trim() !== "";
   const towns = usePlaces(searching ? value : "").data ?? [];
 
-  const settle = (chosen: AddressPin): void => wizard.fill({ [`${end}_pin`]: chosen, [`${end}_address`]: chosen.address });
+  const settle = (chosen: AddressPin): void =>
+    wizard.fill({ [`${end}_pin`]: chosen, [`${end}_address`]: chosen.address });
 
   const suggestions: Suggestion[] = [
     ...matchingPlaces(known, value).map((place): Suggestion => ({
@@ -63,7 +64,13 @@ export function AddressField({ wizard, end, known, onFocus, onDone }: Props): Re
       value={value}
       error={fieldState.error?.message}
       suggestions={suggestions.slice(0, MOST_SUGGESTIONS)}
-      right={<Icon name={pin ? "check-circle" : "search"} size={18} color={pin?.kind === "door" ? "accent" : "muted"} />}
+      right={
+        <Icon
+          name={pin && !fieldState.error ? "check-circle" : "search"}
+          size={18}
+          color={pin?.kind === "door" ? "accent" : "muted"}
+        />
+      }
       onChangeText={onChange}
       onFocus={() => {
         setFocused(true);

@@ -23,20 +23,29 @@ import { WizardScreen } from "./WizardScreen";
 function useSavedAsTyped({ form, step }: Wizard): void {
   useEffect(() => void useDraft.setState({ step }), [step]);
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => useDraft.setState({ form: { ...values } }) }),
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => useDraft.setState({ form: { ...values } }),
+      }),
     [form],
   );
 }
 
 /** Fills in what can be guessed: the last pickup, and times counted from now. */
-function useDefaults({ form, step, fill }: Wizard, lastPickup: KnownPlace | undefined, frozen: boolean): void {
+function useDefaults(
+  { form, step, fill }: Wizard,
+  lastPickup: KnownPlace | undefined,
+  frozen: boolean,
+): void {
   const focused = useIsFocused();
   const proposed = useRef("");
 
   const proposePickup = useEffectEvent((place: KnownPlace) => {
     const typed = form.getValues();
     // A saved list may be followed by a fresher one, which must not undo the Vendor's own choice.
-    if (typed.pickup_address !== "" && (typed.pickup_address !== proposed.current || hasContent(typed))) return;
+    if (typed.pickup_address !== "" && (typed.pickup_address !== proposed.current || hasContent(typed)))
+      return;
     proposed.current = place.address;
     fill({ pickup_pin: knownPin(place), pickup_address: place.address });
   });
@@ -45,12 +54,19 @@ function useDefaults({ form, step, fill }: Wizard, lastPickup: KnownPlace | unde
   }, [lastPickup]);
 
   const proposeTimes = useEffectEvent(() => {
+    // Times that have just been refused stay, so that the message under them makes sense.
+    if (form.getFieldState("pickup_from").invalid) return;
     const typed = form.getValues();
     fill(renewedTimes(typed, serverNow(), formMetres(typed)) ?? {});
   });
   useEffect(() => {
     if (focused && step >= STEP.time && !frozen) proposeTimes();
   }, [focused, step, frozen]);
+}
+
+/** False once the draft that was sent has made way for another, which its answer must leave alone. */
+function isAwaited(body: unknown): boolean {
+  return useDraft.getState().unanswered?.body === body;
 }
 
 /** The wizard for a new request. It works on the saved draft, and posts it at most once. */
@@ -66,17 +82,19 @@ export function DraftWizard({ onRepeat }: { onRepeat: (request: DeliveryRequest)
   useDefaults(wizard, lastPickup, unanswered !== null);
 
   const post = useWrite(routes.postRequest, {
-    onSuccess: ({ id, reference }) => {
-      startDraft();
-      navigation.navigate("Requests");
+    onSuccess: ({ id, reference }, { body }) => {
+      if (isAwaited(body)) {
+        startDraft();
+        if (navigation.isFocused()) navigation.navigate("Requests");
+      }
       toast.show(`Posted ${reference}`, {
         body: "Couriers nearby can bid now.",
         tone: "success",
         onPress: () => navigation.navigate("VendorRequest", { id }),
       });
     },
-    onError: (error) => {
-      if (error.retryable || error.code === "unauthenticated") return;
+    onError: (error, { body }) => {
+      if (error.retryable || error.code === "unauthenticated" || !isAwaited(body)) return;
       useDraft.setState({ unanswered: null });
       wizard.refuse(error);
     },

@@ -27,7 +27,12 @@ export function PastePinDialog({ end, near, onPin, onClose }: Props): ReactEleme
   const confirm = (): void => void read().catch(({ message }: Error) => setError(message));
 
   return (
-    <ConfirmDialog title={`${END_WORDS[end]} pin`} confirmLabel="Set pin" onConfirm={confirm} onCancel={onClose}>
+    <ConfirmDialog
+      title={`${END_WORDS[end]} pin`}
+      confirmLabel="Set pin"
+      onConfirm={confirm}
+      onCancel={onClose}
+    >
       <Field
         label="Coordinates, map link or plus code"
         hint="In a maps app, press and hold the door, then copy what it shows."

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 import { ENDS, type End, type Point } from "@shared/rules/distance";
 import { Button, Chips, Notice, Row, Text } from "@/components";
 import { PinMap } from "@/components/map/PinMap";
-import type { AddressPin } from "@/domain/address-pin";
+import { pinFor, type AddressPin } from "@/domain/address-pin";
 import { END_WORDS, formMetres, standingPin } from "@/domain/request-form";
 import { useFormat } from "@/hooks/useFormat";
 import { useFormValues, type Wizard } from "@/hooks/useWizard";
@@ -13,7 +13,10 @@ import { PastePinDialog } from "./PastePinDialog";
 /** A fix that may be further out than this, as a desktop's often is, is not the door. */
 const DOOR_ACCURACY_METRES = 100;
 
-const END_OPTIONS = ENDS.map((end, index) => ({ value: end, label: `${"AB"[index]} · ${END_WORDS[end]} pin` }));
+const END_OPTIONS = ENDS.map((end, index) => ({
+  value: end,
+  label: `${"AB"[index]} · ${END_WORDS[end]} pin`,
+}));
 
 interface Props {
   wizard: Wizard;
@@ -22,16 +25,17 @@ interface Props {
   onEnd: (end: End) => void;
 }
 
-function PinAdvice({ pin }: { pin: AddressPin }): ReactElement {
+function PinAdvice({ pin, onUndo }: { pin: AddressPin; onUndo?: () => void }): ReactElement {
+  const undo = onUndo && <Button title="Put it back" variant="outline" small onPress={onUndo} />;
   if (pin.kind === "door") {
     return (
-      <Notice tone="success" icon="map-pin">
-        This pin is exact, and the courier will be guided to it.
+      <Notice tone="success" icon="map-pin" action={undo}>
+        This pin is exact.
       </Notice>
     );
   }
   return (
-    <Notice tone="warning" icon="map-pin">
+    <Notice tone="warning" icon="map-pin" action={undo}>
       {pin.kind === "centre"
         ? `This pin is on the centre of ${pin.town}. Drag it to the door, or paste coordinates.`
         : "This pin is approximate, so the courier will go by the address. Paste coordinates to make it exact."}
@@ -49,8 +53,18 @@ export function PinPanel({ wizard, end, onEnd }: Props): ReactElement {
   const [finding, setFinding] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
 
+  // A stray tap on the map must not cost a door that was known.
+  const [moved, setMoved] = useState<{ end: End; from: AddressPin } | null>(null);
+  const door = moved?.end === end ? pinFor(values[`${end}_address`], moved.from) : null;
+
+  const putBack = (): void => {
+    setMoved(null);
+    wizard.fill({ [`${end}_pin`]: door });
+  };
+
   const place = ({ lat, lng }: Point, exact: boolean): void => {
     setFailure(null);
+    if (pin?.kind === "door" && !door) setMoved({ end, from: pin });
     const address = wizard.form.getValues(`${end}_address`).trim();
     const placed: AddressPin = { address, lat, lng, kind: exact ? "door" : "guess", townOnly: pin?.townOnly };
     wizard.fill({ [`${end}_pin`]: placed });
@@ -73,7 +87,11 @@ export function PinPanel({ wizard, end, onEnd }: Props): ReactElement {
         editing={end}
         onPin={place}
       />
-      {failure ? <Notice tone="danger">{failure}</Notice> : pin && <PinAdvice pin={pin} />}
+      {failure ? (
+        <Notice tone="danger">{failure}</Notice>
+      ) : (
+        pin && <PinAdvice pin={pin} onUndo={door ? putBack : undefined} />
+      )}
       <Row>
         <Button
           title="My position"
@@ -87,7 +105,14 @@ export function PinPanel({ wizard, end, onEnd }: Props): ReactElement {
             void placeHere().finally(() => setFinding(false));
           }}
         />
-        <Button title="Paste a pin" icon="clipboard" variant="outline" small grow onPress={() => setPasting(true)} />
+        <Button
+          title="Paste a pin"
+          icon="clipboard"
+          variant="outline"
+          small
+          grow
+          onPress={() => setPasting(true)}
+        />
       </Row>
       {metres !== null && (
         <Text variant="small" color="muted">
@@ -95,7 +120,12 @@ export function PinPanel({ wizard, end, onEnd }: Props): ReactElement {
         </Text>
       )}
       {pasting && (
-        <PastePinDialog end={end} near={pin} onPin={(point) => place(point, true)} onClose={() => setPasting(false)} />
+        <PastePinDialog
+          end={end}
+          near={pin}
+          onPin={(point) => place(point, true)}
+          onClose={() => setPasting(false)}
+        />
       )}
     </>
   );

@@ -22,7 +22,14 @@ const LIST_BOX = Platform.select<object>({
 });
 
 /** A text field with suggestions under it. The arrow keys walk them, Enter takes one, Escape shuts them. */
-export function SuggestField({ suggestions, onChangeText, onFocus, onBlur, onSubmitEditing, ...field }: Props): ReactElement {
+export function SuggestField({
+  suggestions,
+  onChangeText,
+  onFocus,
+  onBlur,
+  onSubmitEditing,
+  ...field
+}: Props): ReactElement {
   const { colors } = useTheme();
   const listId = useId();
   const [open, setOpen] = useState(false);
@@ -79,7 +86,12 @@ export function SuggestField({ suggestions, onChangeText, onFocus, onBlur, onSub
         }}
       />
       {shown.length > 0 && (
-        <View {...LIST_BOX} id={listId} aria-label="Suggestions" style={[styles.list, { borderColor: colors.border }]}>
+        <View
+          {...LIST_BOX}
+          id={listId}
+          aria-label="Suggestions"
+          style={[styles.list, { borderColor: colors.border }]}
+        >
           {shown.map((suggestion, index) => (
             <Touchable
               key={index}

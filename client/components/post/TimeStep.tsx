@@ -50,7 +50,8 @@ function BudgetField({ wizard, values }: { wizard: Wizard; values: RequestForm }
   } = useController({ control: wizard.form.control, name: "budget" });
   const found = usePriceGuide(values.size, formMetres(values));
   const guide = found?.currency === wizard.currency ? found : null;
-  const prices = guide && [...new Set([guide.lowest, guide.highest])].map((price) => money(price, guide.currency));
+  const prices =
+    guide && [...new Set([guide.lowest, guide.highest])].map((price) => money(price, guide.currency));
   return (
     <>
       <MoneyField
@@ -60,7 +61,11 @@ function BudgetField({ wizard, values }: { wizard: Wizard; values: RequestForm }
         currency={wizard.currency}
         value={value}
         error={fieldState.error?.message}
-        hint={guide ? `Your ${guide.jobs} similar jobs cost ${prices?.join(" to ")}.` : "Couriers see it, and may bid above it."}
+        hint={
+          guide
+            ? `Your ${guide.jobs} similar jobs cost ${prices?.join(" to ")}.`
+            : "Couriers see it, and may bid above it."
+        }
         onChangeText={onChange}
         {...onReturn(wizard.next)}
       />
@@ -69,7 +74,10 @@ function BudgetField({ wizard, values }: { wizard: Wizard; values: RequestForm }
           title={`Use the usual ${money(guide.typical, guide.currency)}`}
           variant="outline"
           small
-          onPress={() => onChange(moneyText(guide.typical, guide.currency))}
+          onPress={() => {
+            onChange(moneyText(guide.typical, guide.currency));
+            wizard.form.setFocus("budget");
+          }}
         />
       ) : null}
     </>
@@ -89,16 +97,25 @@ export function TimeStep({ wizard }: { wizard: Wizard }): ReactElement {
         value={values.preset}
         onChange={(preset) => {
           const chosen = presets.find(({ value }) => value === preset);
-          if (chosen) wizard.fill(presetTimes(preset, chosen.pickup, window ?? usualWindow(formMetres(values))));
+          if (chosen)
+            wizard.fill(presetTimes(preset, chosen.pickup, window ?? usualWindow(formMetres(values))));
         }}
       />
       <TimeField
         wizard={wizard}
         name="pickup_from"
         label="Pickup from"
-        changes={(time) => ({ pickup_from: time, ...(time && window && { deliver_by: iso(Date.parse(time) + window) }) })}
+        changes={(time) => ({
+          pickup_from: time,
+          ...(time && window && { deliver_by: iso(Date.parse(time) + window) }),
+        })}
       />
-      <TimeField wizard={wizard} name="deliver_by" label="Deliver by" changes={(time) => ({ deliver_by: time, window: null })} />
+      <TimeField
+        wizard={wizard}
+        name="deliver_by"
+        label="Deliver by"
+        changes={(time) => ({ deliver_by: time, window: null })}
+      />
       <TimeField
         wizard={wizard}
         name="bidding_closes_at"

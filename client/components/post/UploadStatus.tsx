@@ -14,7 +14,9 @@ export function UploadStatus({ upload }: { upload: PhotoUpload }): ReactElement 
         <Notice
           tone="danger"
           title="The photo did not upload."
-          action={<Button title="Retry" label="Retry the upload" variant="outline" small onPress={upload.retry} />}
+          action={
+            <Button title="Retry" label="Retry the upload" variant="outline" small onPress={upload.retry} />
+          }
         >
           {upload.error?.message}
         </Notice>

@@ -67,7 +67,13 @@ export function WizardScreen({ wizard, submit, children, frozen }: Props): React
       top={
         <View style={{ backgroundColor: colors.strip }}>
           <Stack gap="xs" style={[columnStyle("regular"), styles.strip]}>
-            <View ref={strip} tabIndex={-1} role="heading" aria-label={`${name}, step ${count}`} style={styles.title}>
+            <View
+              ref={strip}
+              tabIndex={-1}
+              role="heading"
+              aria-label={`${name}, step ${count}`}
+              style={styles.title}
+            >
               <Row between>
                 <Text variant="small" color="accent" bold>
                   {name}
@@ -84,12 +90,19 @@ export function WizardScreen({ wizard, submit, children, frozen }: Props): React
       footer={
         <>
           {step > STEP.route && (
-            <Button title="Back" label="Back a step" variant="outline" grow disabled={locked} onPress={() => wizard.goTo(step - 1)} />
+            <Button
+              title="Back"
+              label="Back a step"
+              variant="outline"
+              grow
+              disabled={locked}
+              onPress={() => wizard.goTo(step - 1)}
+            />
           )}
           {step === STEP.review ? (
             <SubmitButton {...submit} loading={submit.loading || busy} />
           ) : (
-            <Button title="Next" grow onPress={wizard.next} />
+            <Button title={wizard.nextStep > step + 1 ? "Review" : "Next"} grow onPress={wizard.next} />
           )}
         </>
       }

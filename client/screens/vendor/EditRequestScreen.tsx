@@ -18,10 +18,16 @@ import { forgetPhoto } from "@/platform/photos";
 function useObstacle(request: RequestDetail): { title: string; advice: string } | null {
   const status = useStatus(request);
   if (status !== "open") {
-    return { title: `This request is now ${STATUS_LOOK[status].label.toLowerCase()}.`, advice: "It can no longer be edited." };
+    return {
+      title: `This request is now ${STATUS_LOOK[status].label.toLowerCase()}.`,
+      advice: "It can no longer be edited.",
+    };
   }
   return request.bid_count
-    ? { title: "A bid has come in.", advice: "A request cannot be edited while it has bids, since they priced it as it is." }
+    ? {
+        title: "A bid has come in.",
+        advice: "A request with bids cannot be edited. To change it anyway, cancel it and post it again.",
+      }
     : null;
 }
 
@@ -68,7 +74,10 @@ function EditWizard({ request }: { request: RequestDetail }): ReactElement {
         title: "Save changes",
         loading: save.isPending,
         disabled: obstacle !== null || overtaken || !edited,
-        onPress: () => wizard.finish((fields) => save.mutate({ params: { id }, body: { ...changesTo(opened, fields), version } })),
+        onPress: () =>
+          wizard.finish((fields) =>
+            save.mutate({ params: { id }, body: { ...changesTo(opened, fields), version } }),
+          ),
       }}
     >
       {obstacle ? (
@@ -81,7 +90,9 @@ function EditWizard({ request }: { request: RequestDetail }): ReactElement {
           <Notice
             tone="warning"
             title="This request was changed on another device."
-            action={<Button title="Carry on" variant="outline" small onPress={() => setVersion(request.version)} />}
+            action={
+              <Button title="Carry on" variant="outline" small onPress={() => setVersion(request.version)} />
+            }
           >
             If you carry on, only what you change here is saved over it.
           </Notice>
@@ -105,5 +116,9 @@ function EditWizard({ request }: { request: RequestDetail }): ReactElement {
 export function EditRequestScreen(): ReactElement {
   const { id } = useParams<"EditRequest">();
   useLiveRequest(id);
-  return <QueryView query={useRequest(id)}>{(request) => isDetail(request) && <EditWizard request={request} />}</QueryView>;
+  return (
+    <QueryView query={useRequest(id)}>
+      {(request) => isDetail(request) && <EditWizard request={request} />}
+    </QueryView>
+  );
 }
