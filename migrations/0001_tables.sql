@@ -236,17 +236,17 @@ CREATE INDEX "notifications_created_at_index" ON "notifications" USING btree ("c
 CREATE INDEX "ratings_ratee_id_created_at_index" ON "ratings" USING btree ("ratee_id","created_at");--> statement-breakpoint
 CREATE INDEX "replaced_codes_request_id_index" ON "replaced_codes" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "bids_by_request" ON "bids" USING btree ("request_id","operator_id");--> statement-breakpoint
-CREATE INDEX "bids_by_operator" ON "bids" USING btree ("operator_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "bids_by_operator" ON "bids" USING btree ("operator_id","created_at","id","status");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_pending_bid_each" ON "bids" USING btree ("request_id","operator_id") WHERE status = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "one_accepted_bid" ON "bids" USING btree ("request_id") WHERE status = 'accepted';--> statement-breakpoint
 CREATE INDEX "photos_review_at_index" ON "photos" USING btree ("review_at") WHERE "photos"."review_at" is not null;--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "requests_by_vendor_stage" ON "requests" USING btree ("vendor_id","stage","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_by_vendor_created" ON "requests" USING btree ("vendor_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "requests_by_vendor_awarded" ON "requests" USING btree ("vendor_id","awarded_at","id") WHERE awarded_at is not null;--> statement-breakpoint
-CREATE INDEX "requests_by_vendor_ended" ON "requests" USING btree ("vendor_id","ended_at","id") WHERE ended_at is not null;--> statement-breakpoint
+CREATE INDEX "requests_by_vendor_awarded" ON "requests" USING btree ("vendor_id","awarded_at","id","status","currency","agreed_amount") WHERE awarded_at is not null;--> statement-breakpoint
+CREATE INDEX "requests_by_vendor_ended" ON "requests" USING btree ("vendor_id","ended_at","id","status","currency","agreed_amount","deliver_by") WHERE ended_at is not null;--> statement-breakpoint
 CREATE INDEX "requests_by_operator_stage" ON "requests" USING btree ("operator_id","stage","created_at","id") WHERE operator_id is not null;--> statement-breakpoint
-CREATE INDEX "requests_by_operator_ended" ON "requests" USING btree ("operator_id","ended_at","id") WHERE operator_id is not null;--> statement-breakpoint
+CREATE INDEX "requests_by_operator_ended" ON "requests" USING btree ("operator_id","ended_at","id","status","currency","agreed_amount","deliver_by") WHERE operator_id is not null;--> statement-breakpoint
 CREATE INDEX "requests_by_close" ON "requests" USING btree ("bidding_closes_at") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "requests_nearby" ON "requests" USING gist (globe_point(pickup_lat, pickup_lng)) WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "requests_nearby_s" ON "requests" USING gist (globe_point(pickup_lat, pickup_lng)) WHERE status = 'open' and size = 'S';--> statement-breakpoint

@@ -11,7 +11,7 @@ import {
 } from "@shared/contract/metrics";
 import type { Parsed } from "@shared/contract/route";
 import { ENDED_STATUSES, STATUSES, type Status } from "@shared/rules/lifecycle";
-import { boundsOf, exportName, type PeriodChoice } from "@shared/rules/periods";
+import { boundsOf, exportName, type Bounds, type PeriodChoice } from "@shared/rules/periods";
 import { foldText } from "@shared/rules/text";
 import { instant } from "@shared/rules/time";
 import { invalid } from "../refusal";
@@ -34,7 +34,6 @@ import { expireLapsed } from "./expiry";
 import { chosenPeriod } from "./metrics";
 import { FIRST_ID, pageOf } from "./paging";
 
-type Bounds = ReturnType<typeof boundsOf>;
 type Position = Slice["after"];
 
 const position = z.object({ at: instant, id: z.guid() });

@@ -8,15 +8,15 @@ import {
   periodBefore,
   periodOf,
   periodProblems,
-  startOfDay,
   weeksOf,
+  type Bounds,
   type DateRange,
   type PeriodChoice,
   type Week,
 } from "@shared/rules/periods";
 import { iso } from "@shared/rules/time";
 import { requireValid } from "../refusal";
-import { findPartners, findTallies, type Tally } from "../storage/figures";
+import { findPartners, findTallies, type Spans, type Tally } from "../storage/figures";
 import type { Context, Viewer } from "./context";
 
 /** The dates that a caller means, in their own time zone. */
@@ -111,23 +111,43 @@ function barsOf(weeks: Week[], tallies: Tally[]): WeekBar[] {
   return bars;
 }
 
+interface Calendar {
+  period: DateRange;
+  before: DateRange;
+  weeks: Week[];
+  spans: Spans;
+}
+
+/** All day, everyone in a zone asks for the same few periods. */
+const calendars = new Map<string, Calendar>();
+const REMEMBERED_CALENDARS = 500;
+
+function calendarFor(viewer: Viewer, choice: PeriodChoice, now: number): Calendar {
+  const zone = viewer.time_zone;
+  const today = dateAt(now, zone);
+  const key = `${zone} ${today} ${choice.days} ${choice.from} ${choice.to}`;
+  const known = calendars.get(key);
+  if (known) return known;
+
+  const period = chosenPeriod(viewer, choice, now);
+  const before = periodBefore(choice, today);
+  const weeks = weeksOf(period);
+  const bounds = (range: DateRange): Bounds => boundsOf(range, zone);
+  const spans = { period: bounds(period), earlier: bounds(before), weeks: weeks.map(bounds) };
+  const calendar = { period, before, weeks, spans };
+  if (calendars.size >= REMEMBERED_CALENDARS) calendars.clear();
+  calendars.set(key, calendar);
+  return calendar;
+}
+
 export async function showMetrics(
   { database, clock }: Context,
   viewer: Viewer,
   choice: PeriodChoice,
 ): Promise<Metrics> {
   const now = clock();
-  const zone = viewer.time_zone;
-  const period = chosenPeriod(viewer, choice, now);
-  const before = periodBefore(choice, dateAt(now, zone));
-  const earlier = boundsOf(before, zone);
-  const weeks = weeksOf(period);
-  const tallies = await findTallies[viewer.role](database.db, viewer.id, {
-    ...boundsOf(period, zone),
-    earlierSince: earlier.since,
-    earlierUntil: earlier.until,
-    weekStarts: weeks.map(({ from }) => iso(startOfDay(from, zone))),
-  });
+  const { period, before, weeks, spans } = calendarFor(viewer, choice, now);
+  const tallies = await findTallies[viewer.role](database.db, viewer.id, spans);
 
   const current = tallies.filter(({ bucket }) => bucket > 0);
   const previous = tallies.filter(({ bucket }) => bucket === 0);

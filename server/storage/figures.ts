@@ -1,18 +1,16 @@
 import { sql, type AnyColumn, type SQL } from "drizzle-orm";
 import type { Role } from "@shared/rules/lifecycle";
+import type { Bounds } from "@shared/rules/periods";
 import { prepared, type Db } from "./database";
 import { otherPartyOf, ownedBy } from "./request-views";
 import { bids, profiles, requests } from "./schema";
 import { slot } from "./slots";
 
-/** Two spans of time, each from its `since` up to but not including its `until`. */
 export interface Spans {
-  since: string;
-  until: string;
-  earlierSince: string;
-  earlierUntil: string;
-  /** When each week of the later span starts. */
-  weekStarts: string[];
+  period: Bounds;
+  earlier: Bounds;
+  /** The period, cut into weeks. */
+  weeks: Bounds[];
 }
 
 /**
@@ -29,7 +27,7 @@ export interface Spans {
  */
 export interface Tally {
   kind: "posted" | "awarded" | "delivered" | "bid" | "withdrawn" | "rated";
-  /** 0 in the earlier span. In the later one, 1; or for deliveries, the week's number from 1. */
+  /** 0 in the earlier span. In the period, 1; or for deliveries, the week's number from 1. */
   bucket: number;
   currency: string;
   whole: number;
@@ -40,37 +38,45 @@ export interface Tally {
 const DELIVERED = sql`${requests.status} = 'delivered'`;
 const ON_TIME = sql`${requests.ended_at} <= ${requests.deliver_by}`;
 
-function inSpans(time: AnyColumn): SQL {
-  return sql`${time} >= ${slot("earlierSince")} and ${time} < ${slot("until")}
-    and (${time} >= ${slot("since")} or ${time} < ${slot("earlierUntil")})`;
+/** One short scan of a covering index for each span, so that no row is sorted into its bucket. */
+function eachOf(list: "span" | "week", counts: SQL): SQL {
+  // A planner that can see how long the lists are plans the query afresh on every call.
+  const times = (name: string): SQL => sql`(select ${slot(list + name)}::timestamptz[])`;
+  return sql`unnest(${times("Starts")}, ${times("Ends")})
+    with ordinality as span (since, until, number), lateral (${counts}) counts`;
 }
 
-const spanOf = (time: AnyColumn): SQL => sql`(${time} >= ${slot("since")})::int`;
+const BUCKET = sql`number::int - 1`;
+const inSpan = (time: AnyColumn): SQL => sql`${time} >= span.since and ${time} < span.until`;
 
 function deliveries(role: Role): SQL {
-  return sql`select 'delivered', week, currency, whole, part, sum(total) over (partition by currency, week > 0)
-    from (
-      select width_bucket(ended_at, ${slot("weekStarts")}::timestamptz[]) as week, currency, count(*) as whole,
-        count(*) filter (where ${ON_TIME}) as part, sum(agreed_amount) as total
-      from requests where ${ownedBy(role)} and ${DELIVERED} and ${inSpans(requests.ended_at)} group by 1, 2
-    ) weekly`;
+  const counts = sql`select currency, count(*) as whole, count(*) filter (where ${ON_TIME}) as part, sum(agreed_amount) as total
+    from requests where ${ownedBy(role)} and ${DELIVERED} and ${inSpan(requests.ended_at)} group by currency`;
+  return sql`select 'delivered', ${BUCKET}, currency, whole, part, sum(total) over (partition by currency, number > 1)
+    from ${eachOf("week", counts)}`;
 }
+
+const POSTED = sql`select count(*) as whole from requests where ${ownedBy("vendor")} and ${inSpan(requests.created_at)}`;
+
+// The average keeps one decimal more than any currency has, which is all that rounding needs.
+const AWARDED = sql`select currency, count(*) as whole, count(*) filter (where ${DELIVERED}) as part,
+    trunc(avg(agreed_amount), 5) as average
+  from requests where ${ownedBy("vendor")} and ${inSpan(requests.awarded_at)} group by currency`;
+
+const BID = sql`select count(*) as placed, count(*) filter (where status = 'withdrawn') as withdrawn,
+    count(*) filter (where status = 'accepted') as won
+  from bids where operator_id = ${slot("viewer")} and ${inSpan(bids.created_at)}`;
 
 const TALLIES: Record<Role, SQL[]> = {
   vendor: [
     deliveries("vendor"),
-    sql`select 'posted', ${spanOf(requests.created_at)}, '', count(*), 0, 0
-      from requests where ${ownedBy("vendor")} and ${inSpans(requests.created_at)} group by 2`,
-    // One decimal more than any currency has, which is all that rounding needs.
-    sql`select 'awarded', ${spanOf(requests.awarded_at)}, currency, count(*), count(*) filter (where ${DELIVERED}),
-        trunc(avg(agreed_amount), 5)
-      from requests where ${ownedBy("vendor")} and ${inSpans(requests.awarded_at)} group by 2, 3`,
+    sql`select 'posted', ${BUCKET}, '', whole, 0, 0 from ${eachOf("span", POSTED)}`,
+    sql`select 'awarded', ${BUCKET}, currency, whole, part, average from ${eachOf("span", AWARDED)}`,
   ],
   operator: [
     deliveries("operator"),
-    sql`select case when status = 'withdrawn' then 'withdrawn' else 'bid' end, ${spanOf(bids.created_at)}, '', count(*),
-        count(*) filter (where status = 'accepted'), 0
-      from bids where operator_id = ${slot("viewer")} and ${inSpans(bids.created_at)} group by status, 2`,
+    sql`select kind, ${BUCKET}, '', whole, part, 0 from ${eachOf("span", BID)},
+      lateral (values ('bid', placed - withdrawn, won), ('withdrawn', withdrawn, 0)) kinds (kind, whole, part)`,
     sql`select 'rated', 1, '', rating_count, 0, rating_avg from profiles where id = ${slot("viewer")} and rating_count > 0`,
   ],
 };
@@ -90,7 +96,14 @@ function tallyQuery(role: Role): (db: Db, viewer: string, spans: Spans) => Promi
         sql`(${sql.join(TALLIES[role], sql` union all `)}) tally (kind, bucket, currency, whole, part, amount)`,
       ),
   );
-  return (db, viewer, spans) => query(db).execute({ viewer, ...spans });
+  return (db, viewer, { earlier, period, weeks }) =>
+    query(db).execute({
+      viewer,
+      spanStarts: [earlier.since, period.since],
+      spanEnds: [earlier.until, period.until],
+      weekStarts: [earlier, ...weeks].map(({ since }) => since),
+      weekEnds: [earlier, ...weeks].map(({ until }) => until),
+    });
 }
 
 export const findTallies = { vendor: tallyQuery("vendor"), operator: tallyQuery("operator") };
@@ -105,7 +118,7 @@ export interface PartnerRow {
   total: number;
 }
 
-type PartnerFilter = Pick<Spans, "since" | "until"> & { viewer: string; limit: number };
+type PartnerFilter = Bounds & { viewer: string; limit: number };
 
 function partnerQuery(role: Role): (db: Db, filter: PartnerFilter) => Promise<PartnerRow[]> {
   const query = prepared((db) =>

@@ -66,7 +66,12 @@ export function dateAt(epochMs: number, zone: string): string {
 }
 
 /** The instants of a range: `since` is inside it, and `until` is the first that is not. */
-export function boundsOf({ from, to }: DateRange, zone: string): { since: string; until: string } {
+export interface Bounds {
+  since: string;
+  until: string;
+}
+
+export function boundsOf({ from, to }: DateRange, zone: string): Bounds {
   return { since: iso(startOfDay(from, zone)), until: iso(startOfDay(addDays(to, 1), zone)) };
 }
 

@@ -104,17 +104,18 @@ export const requests = pgTable(
   (t) => [
     index("requests_by_vendor_stage").on(t.vendor_id, t.stage, t.created_at, t.id),
     index("requests_by_vendor_created").on(t.vendor_id, t.created_at, t.id),
+    // Columns after the id are there so that figures are counted without reading the table.
     index("requests_by_vendor_awarded")
-      .on(t.vendor_id, t.awarded_at, t.id)
+      .on(t.vendor_id, t.awarded_at, t.id, t.status, t.currency, t.agreed_amount)
       .where(sql`awarded_at is not null`),
     index("requests_by_vendor_ended")
-      .on(t.vendor_id, t.ended_at, t.id)
+      .on(t.vendor_id, t.ended_at, t.id, t.status, t.currency, t.agreed_amount, t.deliver_by)
       .where(sql`ended_at is not null`),
     index("requests_by_operator_stage")
       .on(t.operator_id, t.stage, t.created_at, t.id)
       .where(sql`operator_id is not null`),
     index("requests_by_operator_ended")
-      .on(t.operator_id, t.ended_at, t.id)
+      .on(t.operator_id, t.ended_at, t.id, t.status, t.currency, t.agreed_amount, t.deliver_by)
       .where(sql`operator_id is not null`),
     index("requests_by_close")
       .on(t.bidding_closes_at)
@@ -170,7 +171,7 @@ export const bids = pgTable(
   },
   (t) => [
     index("bids_by_request").on(t.request_id, t.operator_id),
-    index("bids_by_operator").on(t.operator_id, t.created_at, t.id),
+    index("bids_by_operator").on(t.operator_id, t.created_at, t.id, t.status),
     uniqueIndex("one_pending_bid_each")
       .on(t.request_id, t.operator_id)
       .where(sql`status = 'pending'`),
