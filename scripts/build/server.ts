@@ -1,5 +1,6 @@
 import { build } from "esbuild";
 import { basename } from "node:path";
+import manifest from "../../package.json";
 import { packagePath } from "../../server/paths";
 import { filesIn } from "../run";
 
@@ -14,7 +15,8 @@ export async function buildServer(): Promise<void> {
     outExtension: { ".js": ".mjs" },
     tsconfig: packagePath("server/tsconfig.json"),
     bundle: true,
-    packages: "external",
+    // What is not installed with the server is bundled, such as CommonJS whose exports Node cannot name.
+    external: Object.keys(manifest.dependencies),
     platform: "node",
     format: "esm",
     target: "node20",

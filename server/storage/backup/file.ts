@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { createReadStream, createWriteStream } from "node:fs";
 import { rename, rm } from "node:fs/promises";
 import { createInterface } from "node:readline";
-import { compose } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { constants, createGunzip, createGzip } from "node:zlib";
 import { z } from "zod";
@@ -49,7 +48,9 @@ export async function writeBackupFile(
 }
 
 async function* readLines(path: string): AsyncGenerator<unknown> {
-  const input = compose(createReadStream(path), createGunzip());
+  const input = createGunzip();
+  // A failure of either stream reaches the reader through `input`.
+  pipeline(createReadStream(path), input).catch(() => {});
   try {
     for await (const line of createInterface({ input })) yield JSON.parse(line);
   } finally {
