@@ -6,14 +6,12 @@ export function readPhone(typed: string, country: string): Reading<string> {
   const spelled = typed.trim();
   if (!spelled) return { problem: "Enter a phone number." };
   const home = isSupportedCountry(country) ? country : undefined;
-  // People write 00 for "abroad" even where the exit code is another, and spreadsheets drop the plus.
-  const readings = [spelled, spelled.replace(/^(00)?(?=[1-9])/, "+")].map((candidate) =>
-    parsePhoneNumberFromString(candidate, home),
-  );
-  const [asTyped, asInternational] = readings;
+  const asTyped = parsePhoneNumberFromString(spelled, home);
   // `isValid` alone would refuse ranges that are new or set aside for fiction.
-  const phone = asTyped?.isPossible() ? asTyped : asInternational?.isValid() ? asInternational : undefined;
-  return phone
+  if (asTyped?.isPossible()) return { value: asTyped.number };
+  // People write 00 for "abroad" even where the exit code is another, and spreadsheets drop the plus.
+  const phone = parsePhoneNumberFromString(spelled.replace(/^(00)?(?=[1-9])/, "+"), home);
+  return phone?.isValid()
     ? { value: phone.number }
     : { problem: "That is not a whole phone number. For another country, start with + and its code." };
 }

@@ -111,9 +111,10 @@ export function readWritten(typed: string, order: DateOrder, today: string): Wri
     const moment = iso(Math.round((days * DAY) / MINUTE) * MINUTE);
     return { day: moment.slice(0, 10), ...(!Number.isInteger(days) && { time: moment.slice(11, 16) }) };
   }
-  if (STRETCH.test(tidy(typed))) return null;
-  const zone = ZONE.exec(tidy(typed));
-  const text = tidy(typed).slice(0, zone?.index);
+  const tidied = tidy(typed);
+  if (STRETCH.test(tidied)) return null;
+  const zone = ZONE.exec(tidied);
+  const text = tidied.slice(0, zone?.index);
   const clock = CLOCKS.map((pattern) => pattern.exec(text)).find(Boolean);
   const tokens = (text.replace(clock?.[0] ?? "", " ").match(/\d+|\p{L}+|:/gu) ?? []).filter(
     (token) => !FILLER.test(token),
@@ -147,7 +148,8 @@ export function findDateOrder(
   usual: DateOrder,
   today: string,
 ): { order: DateOrder; isOpen: boolean } {
-  const dates = [...new Set(cells)]
+  // A file has many times but few days, so each day is read once.
+  const dates = [...new Set(cells.map((cell) => cell.replace(/\d\d?:\d\d/, "01:00")))]
     .map((cell) => ({
       cell,
       dayFirst: readWritten(cell, "day_first", today)?.day,
