@@ -26,6 +26,9 @@ interface Props {
   onCancel: () => void;
 }
 
+/** Past this, a label such as a large price would break in mid-word on a small phone. */
+const LONG_LABEL = 16;
+
 /** A floating card that asks before something that cannot be undone. */
 export function ConfirmDialog({
   visible = true,
@@ -68,6 +71,7 @@ export function ConfirmDialog({
                 loading={loading}
                 disabled={disabled}
                 onPress={onConfirm}
+                style={confirmLabel.length > LONG_LABEL && styles.wider}
               />
             ) : null}
           </Row>
@@ -84,6 +88,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingHorizontal: spacing.md,
   },
+  wider: { flexGrow: 2 },
   card: { borderRadius: radius.roomy, ...overlayShadow },
   content: { gap: spacing.md, padding: spacing.xl },
 });

@@ -38,6 +38,24 @@ test("Acceptance check 2: Marketplace radius", async ({ server, open }) => {
   await expect(requestCard(page)).toHaveCount(0);
 });
 
+test("offline, the Marketplace shows its saved list, though the Operator has moved since", async ({
+  server,
+  open,
+}) => {
+  const { reference } = await server.post(await server.vendor());
+  const page = await open(await server.operator(), "/operator/marketplace", { at: northOfLeeds(3) });
+  await expect(requestCard(page)).toContainText("3.0 km away");
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.waitForFunction((listed) => {
+    const saved = localStorage.getItem("query-cache") ?? "";
+    return saved.includes(listed) && saved.includes('"origin"');
+  }, reference);
+  await page.goOffline();
+  await page.context().setGeolocation({ latitude: northOfLeeds(4).lat, longitude: LEEDS.lng });
+  await page.reload();
+  await expect(requestCard(page)).toContainText("Two boxes of books");
+});
+
 test("without location the Marketplace works from the base city, says so, and pages", async ({
   server,
   open,

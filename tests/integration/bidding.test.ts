@@ -44,6 +44,14 @@ describe("a bid", () => {
     expect(await tryBid(operator, request, widest)).toMatchObject({ status: 201, body: widest });
   });
 
+  test("keeps what an edit leaves out, and its version if the edit changes nothing", async () => {
+    const { operator, request } = await openRequest();
+    const params = { id: (await server.bid(operator, request, { note: "Ring first" })).id };
+    const edit = () => operator.ok(routes.editBid, { params, body: { amount: 20 } });
+    expect(await edit()).toMatchObject({ amount: 20, note: "Ring first", version: 2 });
+    expect(await edit()).toMatchObject({ version: 2 });
+  });
+
   test("names the version of the request that it priced", async () => {
     const { vendor, operator, request, params } = await openRequest();
     const edited = await vendor.ok(routes.editRequest, { params, body: { version: 1, size: "XL" } });

@@ -20,7 +20,7 @@ export function Bidding({ request }: { request: RequestDetail }): ReactElement {
   const online = useOnline();
   const bidding = useBidForm(request);
   const { errors } = useFormState({ control: bidding.form.control });
-  const [withdrawing, setWithdrawing] = useState(false);
+  const [withdrawing, setWithdrawing] = useState<string>();
   const { pending, writing } = bidding;
 
   // The form and the bid take turns near the top, which may have been scrolled away.
@@ -47,7 +47,7 @@ export function Bidding({ request }: { request: RequestDetail }): ReactElement {
         variant="outline"
         grow
         disabled={!online}
-        onPress={() => setWithdrawing(true)}
+        onPress={() => setWithdrawing(pending?.id)}
       />
       <Button title="Edit bid" icon="edit-2" grow disabled={!online} onPress={bidding.startEditing} />
     </>
@@ -83,8 +83,8 @@ export function Bidding({ request }: { request: RequestDetail }): ReactElement {
       <RequestFacts request={request} />
       <PinMap pickup={pinOf(request, "pickup")} dropoff={pinOf(request, "dropoff")} />
       <PartyCard party={request.vendor} />
-      {withdrawing && pending && (
-        <WithdrawDialog request={request} bidId={pending.id} onClose={() => setWithdrawing(false)} />
+      {pending && pending.id === withdrawing && (
+        <WithdrawDialog request={request} bidId={pending.id} onClose={() => setWithdrawing(undefined)} />
       )}
     </Screen>
   );
