@@ -19,12 +19,10 @@ export async function offerPdf(name: string, html: string): Promise<void> {
     document.body.append(frame);
   });
 
+  frame.contentWindow?.addEventListener("afterprint", () => setTimeout(() => frame.remove()));
   // The dialog names the file after the top page.
   const { title } = document;
   document.title = name;
-  frame.contentWindow?.addEventListener("afterprint", () => {
-    document.title = title;
-    setTimeout(() => frame.remove());
-  });
   frame.contentWindow?.print();
+  document.title = title;
 }

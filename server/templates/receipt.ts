@@ -44,12 +44,11 @@ const STYLE = `
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 4px 0; border-top: 1px solid var(--border); text-align: start; vertical-align: top; }
   th { width: calc(50% + 12px); font-weight: 400; color: var(--muted); }
-  figure { display: flex; flex-direction: column; gap: 4px; }
+  .caption { margin-bottom: -6px; }
   img { width: 100%; height: 320px; object-fit: scale-down; object-position: left top; }
   footer { border-top: 1px solid var(--border); padding-top: 8px; font-size: 12px; }
   @media print {
     main { max-width: none; max-height: 275mm; padding: 12mm 16mm; font-size: 10pt; line-height: 1.3; gap: 10px; }
-    figure { min-height: 0; }
     img { height: 80mm; min-height: 0; }
   }`;
 
@@ -125,10 +124,9 @@ export function renderReceipt(receipt: Receipt): string {
         ${block("Delivered to", receipt.dropoff_address, receipt.recipient_name)}
       </div>
       ${block(`Parcel, size ${receipt.size}`, receipt.description)} ${timetable(receipt)}
-      <figure>
-        <figcaption><h2>Proof photo</h2></figcaption>
-        <img alt="The parcel as delivered" src="data:image/jpeg;base64,${receipt.proof.toString("base64")}" />
-      </figure>
+      <h2 class="caption">Proof photo</h2>
+      <img alt="The parcel as delivered" src="data:image/jpeg;base64,${receipt.proof.toString("base64")}" />
+
       <footer>
         <p class="muted">
           Hash of the status log at entry ${log.length}, its last. It seals this delivery's record and photo.

@@ -179,3 +179,29 @@ test("the longest receipt, in any script, prints on one page", async ({ server, 
     expect(pdf.toString("latin1").match(/\/Type \/Page\b/g)).toHaveLength(1);
   }
 });
+
+test("a deep history is not read again at each event, and is fresh on coming back up", async ({
+  server,
+  open,
+}) => {
+  const vendor = await server.vendor();
+  await vendor.ok(routes.postBatch, { body: { requests: Array(220).fill(server.requestBody()) } });
+  await server.sql("update requests set status = 'cancelled', ended_at = created_at");
+  const page = await open(vendor, "/vendor/metrics");
+  const pagesRead = new Set<string>();
+  let reads = 0;
+  page.on("response", (answer) => answer.url().includes("cursor=") && pagesRead.add(answer.url()) && reads++);
+  await rows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    expect(pagesRead.size).toBe(4);
+  }).toPass({ intervals: [100] });
+  expect(await rows(page).count()).toBeLessThan(60);
+
+  const readsBefore = reads;
+  await server.job("delivered", { vendor, request: { description: "The newest" } });
+  await expect(button(page, /^Total spend: £18.50/)).toBeAttached();
+  expect(reads).toBe(readsBefore);
+  await page.mouse.wheel(0, -100_000);
+  await expect(rows(page).filter({ hasText: "The newest" })).toBeVisible();
+});
