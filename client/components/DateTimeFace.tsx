@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { spacing } from "@/constants/theme";
 import { Icon } from "./Icon";
+import { Row } from "./Layout";
 import { Text } from "./Text";
 
 export interface DateTimeFaceProps {
@@ -13,15 +15,19 @@ export interface DateTimeFaceProps {
 export function DateTimeFace({ words, zoneNote }: DateTimeFaceProps): ReactElement {
   return (
     <>
-      <Text color={words ? "text" : "muted"} style={styles.words}>
-        {words || "Choose a time"}
-        {zoneNote ? <Text variant="small" color="muted">{`  ${zoneNote}`}</Text> : null}
-      </Text>
+      <Row grow wrap gap="none" style={styles.words}>
+        <Text color={words ? "text" : "muted"}>{words || "Choose a time"}</Text>
+        {zoneNote ? (
+          <Text variant="small" color="muted">
+            {zoneNote}
+          </Text>
+        ) : null}
+      </Row>
       <Icon name="calendar" size={18} color="muted" />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1 },
+  words: { columnGap: spacing.sm },
 });

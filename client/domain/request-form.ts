@@ -3,6 +3,7 @@ import type { DeliveryRequest } from "@shared/contract/views";
 import { ENDS, metresBetween, pinOf, type End } from "@shared/rules/distance";
 import { readNumber } from "@shared/rules/numbers";
 import { readPhone } from "@shared/rules/phone";
+import { readPin } from "@shared/rules/pin";
 import { hasProblems, type Checked, type Problems, type Reading } from "@shared/rules/problems";
 import {
   ADDRESS_NOT_FOUND,
@@ -88,7 +89,10 @@ export function hasContent(form: RequestForm): boolean {
 /** A pin has no field of its own, so what is wrong with it is said at its address. */
 export function atFormFields(problems: Problems): Problems {
   return Object.fromEntries(
-    Object.entries(problems).map(([name, problem]) => [name.replace(/_(lat|lng|precision)$/, "_address"), problem]),
+    Object.entries(problems).map(([name, problem]) => [
+      name.replace(/_(lat|lng|precision)$/, "_address"),
+      problem,
+    ]),
   );
 }
 
@@ -118,7 +122,9 @@ export function readingsOf(form: RequestForm, currency: string, country: string)
 export function readForm(form: RequestForm, context: FormContext): Checked<RequestFields> {
   const fields: Record<string, unknown> = { ...form, bidding_closes_at: form.bidding_closes_at || null };
   const unread: Problems = {};
-  for (const [name, { value, problem }] of Object.entries(readingsOf(form, context.currency, context.country))) {
+  for (const [name, { value, problem }] of Object.entries(
+    readingsOf(form, context.currency, context.country),
+  )) {
     fields[name] = value;
     if (problem) unread[name] = problem;
   }
@@ -127,14 +133,17 @@ export function readForm(form: RequestForm, context: FormContext): Checked<Reque
     fields[`${end}_lat`] = pin?.lat;
     fields[`${end}_lng`] = pin?.lng;
     fields[`${end}_precision`] = pin?.kind === "door" ? "exact" : "city";
-    if (needsLookup(form, end)) unread[`${end}_address`] = NO_PIN;
+    if (needsLookup(form, end)) unread[`${end}_address`] = readPin(form[`${end}_address`])?.problem ?? NO_PIN;
     if (pin?.townOnly && pin.kind !== "door") unread[`${end}_address`] = NEEDS_STREET_OR_PIN;
   }
 
   const checked = checkRequest(fields, context);
   if (checked.value && !hasProblems(unread)) {
     const { bidding_closes_at, pickup_from } = checked.value;
-    return { value: { ...checked.value, bidding_closes_at: bidding_closes_at ?? pickup_from }, problems: null };
+    return {
+      value: { ...checked.value, bidding_closes_at: bidding_closes_at ?? pickup_from },
+      problems: null,
+    };
   }
   // Coordinates are missing only where the address is blank or not found, and that has been said.
   const broken = Object.entries(checked.problems ?? {}).filter(([name]) => name in form);
@@ -142,7 +151,11 @@ export function readForm(form: RequestForm, context: FormContext): Checked<Reque
 }
 
 function placeOf(request: DeliveryRequest, end: End): KnownPlace {
-  return { address: request[`${end}_address`], precision: request[`${end}_precision`], ...pinOf(request, end) };
+  return {
+    address: request[`${end}_address`],
+    precision: request[`${end}_precision`],
+    ...pinOf(request, end),
+  };
 }
 
 export function formToEdit(request: DeliveryRequest): RequestForm {

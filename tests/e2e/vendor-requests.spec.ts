@@ -15,7 +15,7 @@ test("Post again takes two taps, and a third only to replace a draft", async ({ 
   await button(page, "Post request").click();
   await expect(page.getByRole("heading", { name: "Open 1" })).toBeVisible();
 
-  const [again, first] = (await vendor.ok(routes.listRequests, { query: { q: undefined } })).items;
+  const [again, first] = (await vendor.ok(routes.listRequests)).items;
   const same =
     /^(pickup_(address|lat|lng|precision)|dropoff_|recipient_|size|weight|description|photo|budget)/;
   expect(again).toMatchObject(Object.fromEntries(Object.entries(first!).filter(([name]) => same.test(name))));
@@ -47,7 +47,7 @@ test("a bid that lands mid-edit stops the save and keeps what was typed", async 
   await expect(page.getByText("A bid has come in.")).toBeVisible();
   await expect(field(page, "Description")).toHaveValue("Three boxes of maps");
   await button(page, "Back").click();
-  await button(page, "Stay").click();
+  await button(page, "Keep editing").click();
   await button(page, "Review").click();
   await expectStep(page, "Review");
   await expectAccessible(page);

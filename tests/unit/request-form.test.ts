@@ -78,6 +78,7 @@ describe("the request form", () => {
     expect(problemsAt(" ")).toEqual({ dropoff_address: "Enter the drop-off address." });
     expect(problemsAt("x".repeat(301))).toEqual({ dropoff_address: "Use at most 300 characters." });
     expect(problemsAt("Nowhere")).toEqual({ dropoff_address: NO_PIN });
+    expect(problemsAt("https://maps.app.goo.gl/abcdef")?.dropoff_address).toMatch(/link/);
     expect(atFormFields({ pickup_lat: "No" })).toEqual({ pickup_address: "No" });
   });
 });

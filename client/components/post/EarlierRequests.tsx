@@ -7,7 +7,7 @@ import { RequestCard } from "@/components/request/RequestCard";
 import { api } from "@/lib/api";
 import { keys } from "@/lib/query-keys";
 
-const LAST_TEN = { q: undefined, order: "newest", limit: 10 } as const;
+const LAST_TEN = { order: "newest", limit: 10 } as const;
 
 interface Props {
   onChoose: (request: DeliveryRequest) => void;

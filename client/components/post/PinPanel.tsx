@@ -87,11 +87,7 @@ export function PinPanel({ wizard, end, onEnd }: Props): ReactElement {
         editing={end}
         onPin={place}
       />
-      {failure ? (
-        <Notice tone="danger">{failure}</Notice>
-      ) : (
-        pin && <PinAdvice pin={pin} onUndo={door ? putBack : undefined} />
-      )}
+      {pin && <PinAdvice pin={pin} onUndo={door ? putBack : undefined} />}
       <Row>
         <Button
           title="My position"
@@ -114,6 +110,7 @@ export function PinPanel({ wizard, end, onEnd }: Props): ReactElement {
           onPress={() => setPasting(true)}
         />
       </Row>
+      {failure ? <Notice tone="warning">{failure}</Notice> : null}
       {metres !== null && (
         <Text variant="small" color="muted">
           {`About ${format.distance(metres)} in a straight line`}

@@ -1,8 +1,8 @@
-import { usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useEffect, useState, type ReactElement } from "react";
 import { routes } from "@shared/contract";
 import { isDetail, type RequestDetail } from "@shared/contract/views";
-import { Button, ConfirmDialog, Notice, QueryView } from "@/components";
+import { Button, Notice, QueryView } from "@/components";
+import { LeaveGuard } from "@/components/LeaveGuard";
 import { WizardScreen } from "@/components/post/WizardScreen";
 import { changesTo, formToEdit, STEP } from "@/domain/request-form";
 import { STATUS_LOOK } from "@/domain/status";
@@ -38,7 +38,6 @@ function EditWizard({ request }: { request: RequestDetail }): ReactElement {
   const [opened] = useState(request);
   const [version, setVersion] = useState(opened.version);
   const [saved, setSaved] = useState(false);
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   const obstacle = useObstacle(request);
   const wizard = useWizard({ values: formToEdit(opened), step: STEP.review, currency, before: opened });
   const values = useFormValues(wizard);
@@ -55,7 +54,6 @@ function EditWizard({ request }: { request: RequestDetail }): ReactElement {
     onError: (error) => error.status !== 409 && wizard.refuse(error),
   });
 
-  usePreventRemove(edited && !saved, ({ data }) => setLeaving(data.action));
   useEffect(() => {
     if (saved) navigation.popTo("VendorRequest", { id });
   }, [saved, navigation, id]);
@@ -89,7 +87,7 @@ function EditWizard({ request }: { request: RequestDetail }): ReactElement {
         !save.isPending && (
           <Notice
             tone="warning"
-            title="This request was changed on another device."
+            title="This request has changed since you opened it."
             action={
               <Button title="Carry on" variant="outline" small onPress={() => setVersion(request.version)} />
             }
@@ -98,17 +96,7 @@ function EditWizard({ request }: { request: RequestDetail }): ReactElement {
           </Notice>
         )
       )}
-      {leaving && (
-        <ConfirmDialog
-          title="Leave without saving?"
-          message="Your changes to this request will be lost."
-          confirmLabel="Leave"
-          cancelLabel="Stay"
-          danger
-          onConfirm={() => navigation.dispatch(leaving)}
-          onCancel={() => setLeaving(null)}
-        />
-      )}
+      <LeaveGuard when={edited && !saved} />
     </WizardScreen>
   );
 }

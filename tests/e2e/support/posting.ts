@@ -1,4 +1,7 @@
 import { expect, type Page } from "@playwright/test";
+import { routes } from "@shared/contract";
+import type { User } from "../../support/world";
+import { expectAccessible, screenshot } from "./checks";
 import { button, field } from "./onboarding";
 
 export const PARCEL = {
@@ -9,6 +12,17 @@ export const PARCEL = {
   description: "Two boxes of books",
   budget: "25",
 };
+
+export const POST = "/vendor/post";
+
+export const posted = async (vendor: User) => (await vendor.ok(routes.listRequests)).items;
+export const next = (page: Page) => button(page, "Next").click();
+export const alerts = (page: Page) => page.getByRole("alert");
+
+export async function look(page: Page, name: string) {
+  await expectAccessible(page);
+  await screenshot(page, name);
+}
 
 export const combobox = (page: Page, name: string) => page.getByRole("combobox", { name, exact: true });
 
@@ -31,11 +45,11 @@ export async function fillParcel(page: Page, { description } = PARCEL) {
 export async function fillWizard(page: Page, changes: Partial<typeof PARCEL> = {}) {
   const parcel = { ...PARCEL, ...changes };
   await fillRoute(page, parcel);
-  await button(page, "Next").click();
+  await next(page);
   await fillParcel(page, parcel);
-  await button(page, "Next").click();
+  await next(page);
   await field(page, "Budget").fill(parcel.budget);
-  await button(page, "Next").click();
+  await next(page);
   await expectStep(page, "Review");
 }
 
