@@ -74,7 +74,7 @@ export async function redeemCode(
 ): Promise<Refusal | null> {
   const held = await unlockedCode(work, request, entry);
   if (entry.code === held.code) {
-    await saveCodeState(work.tx, { ...held, used_at: entry.occurred_at });
+    work.unawaited(saveCodeState(work.tx, { ...held, used_at: entry.occurred_at }));
     return null;
   }
   if (!(await wasCodeAfter(work.tx, held, entry.code, entry.occurred_at))) {

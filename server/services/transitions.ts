@@ -118,8 +118,8 @@ export async function advance(
   if ("reason" in record) after[record.reason] = entry.note ?? null;
   if (hasEnded(after.status)) after.end_received_at = entry.at;
 
-  await saveProgress(work.tx, after);
-  await log(work, after, action, entry, before.status);
+  work.unawaited(saveProgress(work.tx, after));
+  work.unawaited(log(work, after, action, entry, before.status));
   alert(work, action, before.id, [otherParty(before, entry.actor_id)]);
   if (before.status === "open")
     announceLoss(work, before.id, await rejectPendingBids(work.tx, before.id, entry.at));

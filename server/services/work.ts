@@ -1,14 +1,15 @@
 import { iso } from "@shared/rules/time";
 import type { Notice } from "../realtime/notice";
 import { Refusal } from "../refusal";
-import type { Db } from "../storage/database";
+import type { Db, Unawaited } from "../storage/database";
 import { insertAlerts, type NewAlert } from "../storage/notifications";
-import { findOutcome, insertOutcome, type Outcome } from "../storage/outcomes";
+import { findOutcome, insertOutcome, isKeyTaken, type Outcome } from "../storage/outcomes";
 import type { Context } from "./context";
 
 /** One transaction, with the news that it will publish if it commits. */
 export interface Work extends Pick<Context, "clock" | "geocoder"> {
   tx: Db;
+  unawaited: Unawaited;
   notices: Notice[];
   alerts: NewAlert[];
 }
@@ -16,10 +17,10 @@ export interface Work extends Pick<Context, "clock" | "geocoder"> {
 export async function transact<T>(context: Context, act: (work: Work) => Promise<T>): Promise<T> {
   const { clock, geocoder } = context;
   const notices: Notice[] = [];
-  const result = await context.database.transaction(async (tx) => {
+  const result = await context.database.transaction(async (tx, unawaited) => {
     const alerts: NewAlert[] = [];
-    const value = await act({ tx, clock, geocoder, notices, alerts });
-    if (alerts.length > 0) await insertAlerts(tx, alerts, iso(clock()));
+    const value = await act({ tx, unawaited, clock, geocoder, notices, alerts });
+    if (alerts.length > 0) unawaited(insertAlerts(tx, alerts, iso(clock())));
     for (const { profile_id, request_id } of alerts) {
       notices.push({ to: profile_id, message: { type: "notification", request_id } });
     }
@@ -42,9 +43,6 @@ export interface Attempt {
   fingerprint: string;
 }
 
-/** Undoes a write that a simultaneous call with its key has beaten. */
-class Overtaken extends Error {}
-
 function toOutcome(result: string[] | Refusal): Omit<Outcome, "fingerprint"> {
   return result instanceof Refusal ? { ids: [], error: result.body } : { ids: result, error: null };
 }
@@ -56,25 +54,30 @@ function isFinal({ body }: Refusal): boolean {
 
 async function settle(context: Context, attempt: Attempt, write: Write<string[]>): Promise<Outcome> {
   const { db } = context.database;
-  const earlier = (): Promise<Outcome | undefined> => findOutcome(db, attempt.account_id, attempt.key);
-  async function store(into: Db, result: string[] | Refusal): Promise<Outcome | undefined> {
-    const outcome = { ...attempt, ...toOutcome(result), created_at: iso(context.clock()) };
-    return (await insertOutcome(into, outcome)) ? outcome : undefined;
-  }
+  const earlier = (from: Db): Promise<Outcome | undefined> => findOutcome(from, attempt.account_id, attempt.key);
+  const stamped = (result: string[] | Refusal): Attempt & Outcome & { created_at: string } => ({
+    ...attempt,
+    ...toOutcome(result),
+    created_at: iso(context.clock()),
+  });
 
   try {
-    return (
-      (await earlier()) ??
-      (await transact(context, async (work) => {
-        const outcome = await store(work.tx, await write(work));
-        if (!outcome) throw new Overtaken();
-        return outcome;
-      }))
-    );
+    return await transact(context, async (work) => {
+      const replay = await earlier(work.tx);
+      if (replay) return replay;
+      const outcome = stamped(await write(work));
+      work.unawaited(insertOutcome(work.tx, outcome));
+      return outcome;
+    });
   } catch (error) {
-    if (!(error instanceof Refusal || error instanceof Overtaken)) throw error;
-    const stored = error instanceof Refusal && isFinal(error) ? await store(db, error) : undefined;
-    const outcome = stored ?? (await earlier());
+    if (!(error instanceof Refusal || isKeyTaken(error))) throw error;
+    if (error instanceof Refusal && isFinal(error)) {
+      await insertOutcome(db, stamped(error)).catch((failure: unknown) => {
+        if (!isKeyTaken(failure)) throw failure;
+      });
+    }
+    // Whichever of two simultaneous calls with one key stored its outcome first answers for both.
+    const outcome = await earlier(db);
     if (!outcome) throw error;
     return outcome;
   }

@@ -11,30 +11,52 @@ export interface Engine {
   close(): Promise<void>;
 }
 
+/**
+ * Takes a statement whose result nobody needs. It keeps its place in the order, travels with the
+ * statements after it, and fails the transaction if it fails.
+ */
+export type Unawaited = (statement: Promise<unknown>) => void;
+
 export interface Database {
   engine: Engine;
   db: Db;
   /** Inside `work`, use only `tx`: on the embedded engine, `db` would wait for `tx` to end. */
-  transaction<T>(work: (tx: Db) => Promise<T>): Promise<T>;
+  transaction<T>(work: (tx: Db, unawaited: Unawaited) => Promise<T>): Promise<T>;
+}
+
+/** A round trip costs more than most statements, so those issued without waiting leave in one write. */
+function gatherWrites(client: pg.PoolClient): pg.PoolClient {
+  const { stream } = (client as pg.PoolClient & Pick<pg.Client, "connection">).connection;
+  function query(...statement: Parameters<pg.PoolClient["query"]>): unknown {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return client.query(...statement);
+  }
+  return { query } as pg.PoolClient;
 }
 
 export function connect(engine: Engine): Database {
   // One Drizzle handle a connection, so that prepared queries outlive a transaction.
-  const handles = new WeakMap<pg.PoolClient, Db>();
+  const handles = new WeakMap<pg.PoolClient, Db & { $client: pg.PoolClient }>();
 
-  async function transaction<T>(work: (tx: Db) => Promise<T>): Promise<T> {
+  async function transaction<T>(work: (tx: Db, unawaited: Unawaited) => Promise<T>): Promise<T> {
     const client = await engine.pool.connect();
-    const tx = handles.get(client) ?? drizzle(client);
+    const tx = handles.get(client) ?? drizzle({ client: gatherWrites(client) });
     handles.set(client, tx);
+    // The first failure is the cause. Later statements only say that the transaction was aborted.
+    const failures: unknown[] = [];
+    const sent: Promise<unknown>[] = [];
+    const unawaited: Unawaited = (statement) => void sent.push(statement.catch((error) => failures.push(error)));
     let broken = false;
     try {
-      await client.query("begin");
-      const result = await work(tx);
-      await client.query("commit");
+      unawaited(tx.$client.query("begin"));
+      const result = await work(tx, unawaited);
+      await Promise.all([...sent, tx.$client.query("commit")]);
+      if (failures.length > 0) throw failures[0];
       return result;
     } catch (error) {
       await client.query("rollback").catch(() => (broken = true));
-      throw error;
+      throw failures[0] ?? error;
     } finally {
       client.release(broken);
     }

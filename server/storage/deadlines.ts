@@ -36,6 +36,7 @@ export function claimReminders(
     .select({ id: requests.id })
     .from(requests)
     .where(and(isOpen, lte(requests.bidding_closes_at, until), not(requests.reminded)))
+    .orderBy(requests.bidding_closes_at)
     .limit(limit)
     .for("no key update", { skipLocked: true });
   return db

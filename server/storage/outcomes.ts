@@ -1,7 +1,11 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, getTableName } from "drizzle-orm";
+import pg from "pg";
 import { prepared, type Db } from "./database";
+import { rootCause } from "./errors";
 import { writeOutcomes } from "./schema";
 import { pick, slot, slots } from "./slots";
+
+const UNIQUE_VIOLATION = "23505";
 
 type OutcomeRow = typeof writeOutcomes.$inferSelect;
 export type Outcome = Pick<OutcomeRow, "fingerprint" | "ids" | "error">;
@@ -18,13 +22,15 @@ export async function findOutcome(db: Db, accountId: string, key: string): Promi
 }
 
 const insertQuery = prepared((db) =>
-  db
-    .insert(writeOutcomes)
-    .values(slots("account_id", "key", "fingerprint", "ids", "error", "created_at"))
-    .onConflictDoNothing(),
+  db.insert(writeOutcomes).values(slots("account_id", "key", "fingerprint", "ids", "error", "created_at")),
 );
 
-/** False if another call with this key got there first. It waits for that call to end. */
-export async function insertOutcome(db: Db, outcome: OutcomeRow): Promise<boolean> {
-  return (await insertQuery(db).execute(outcome)).rowCount === 1;
+/** Fails if another call with this key got there first, having waited for that call to end. */
+export async function insertOutcome(db: Db, outcome: OutcomeRow): Promise<void> {
+  await insertQuery(db).execute(outcome);
+}
+
+export function isKeyTaken(error: unknown): boolean {
+  const cause = rootCause(error);
+  return cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION && cause.table === getTableName(writeOutcomes);
 }

@@ -14,9 +14,9 @@ import {
 /** Small enough that the embedded engine's one connection is soon free again. */
 const BATCH = 1000;
 
-/** Runs `change` over the matching rows a batch at a time. Two servers take different rows. */
+/** Runs `change` over the matching rows a batch at a time, along the index on `column`. Two servers take different rows. */
 async function inBatches(db: Db, change: SQL, column: PgColumn, matching: SQL): Promise<void> {
-  const batch = sql`select ctid from ${column.table} where ${matching} limit ${BATCH} for update skip locked`;
+  const batch = sql`select ctid from ${column.table} where ${matching} order by ${column} limit ${BATCH} for update skip locked`;
   let changed: number | null;
   do changed = (await db.execute(sql`${change} where ctid = any(array(${batch}))`)).rowCount;
   while (changed === BATCH);
@@ -39,8 +39,8 @@ export function purgeBefore(db: Db, kind: keyof typeof AGED_BY, before: string |
 export async function purgeUnusedPhotos(db: Db, at: string): Promise<void> {
   const due = lt(photos.review_at, at);
   const shown = sql`exists (select from ${requests} where photo_path = photos.path or proof_photo_path = photos.path)`;
-  await inBatches(db, sql`update ${photos} set review_at = null`, photos.path, sql`${due} and ${shown}`);
-  await inBatches(db, sql`delete from ${photos}`, photos.path, sql`${due} and not ${shown}`);
+  await inBatches(db, sql`update ${photos} set review_at = null`, photos.review_at, sql`${due} and ${shown}`);
+  await inBatches(db, sql`delete from ${photos}`, photos.review_at, sql`${due} and not ${shown}`);
 }
 
 export async function reviewPhoto(db: Db, path: string, review_at: string): Promise<void> {
