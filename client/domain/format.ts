@@ -87,3 +87,13 @@ export function capitalize(words: string): string {
 export function plural(count: number, noun: string, nouns = `${noun}s`): string {
   return `${count.toLocaleString()} ${count === 1 ? noun : nouns}`;
 }
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Joins the parts that are there. An Arabic or Hebrew name is isolated, or it would reorder a number beside it. */
+export function joinParts(parts: readonly (string | false | null | undefined)[], between = " · "): string {
+  return parts
+    .flatMap((part) => part || [])
+    .map((part) => (RIGHT_TO_LEFT.test(part) ? `\u200e\u2068${part}\u2069` : part))
+    .join(between);
+}

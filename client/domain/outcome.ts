@@ -1,17 +1,18 @@
 import type { JobRow } from "@shared/contract/metrics";
-import { lateBy } from "@shared/rules/lifecycle";
-import { MINUTE, SECOND } from "@shared/rules/time";
+import { minutesLate } from "@shared/rules/lifecycle";
+import { MINUTE } from "@shared/rules/time";
 import { formatDuration } from "./format";
 import { STATUS_LOOK, type Look } from "./status";
 
 type Job = Pick<JobRow, "status" | "deliver_by" | "ended_at">;
 
-/** "12 min early", "1 h 5 min late" */
+/** "12 min early", "1 h 5 min late"; nothing unless it was delivered. */
 export function timingWords({ status, deliver_by, ended_at }: Job): string | null {
   if (status !== "delivered" || !ended_at) return null;
-  const late = lateBy({ deliver_by, ended_at });
-  if (late <= 0 && late > -MINUTE) return "just in time";
-  return `${formatDuration(Math.max(SECOND, Math.abs(late)))} ${late > 0 ? "late" : "early"}`;
+  const late = minutesLate({ deliver_by, ended_at });
+  if (late > 0) return `${formatDuration(late * MINUTE)} late`;
+  const early = Date.parse(deliver_by) - Date.parse(ended_at);
+  return early < MINUTE ? "just in time" : `${formatDuration(early)} early`;
 }
 
 /** The status, except that a delivery says how it kept to its deadline. */

@@ -144,7 +144,7 @@ function partnerQuery(role: Role): (db: Db, filter: PartnerFilter) => Promise<Pa
       .orderBy(sql`sum(jobs) desc, party`)
       .limit(sql.placeholder("limit")),
   );
-  return (db, filter) => query(db).execute(filter);
+  return (db, filter) => query(db).execute({ ...filter });
 }
 
 export const findPartners = { vendor: partnerQuery("vendor"), operator: partnerQuery("operator") };

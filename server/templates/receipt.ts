@@ -43,7 +43,7 @@ const STYLE = `
   .pair { display: grid; grid-template-columns: 1fr 1fr; gap: 12px 24px; }
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 4px 0; border-top: 1px solid var(--border); text-align: start; vertical-align: top; }
-  th { width: calc(50% + 12px); font-weight: 400; color: var(--muted); }
+  th { width: 52%; font-weight: 400; color: var(--muted); }
   .caption { margin-bottom: -6px; }
   img { width: 100%; height: 320px; object-fit: scale-down; object-position: left top; }
   footer { border-top: 1px solid var(--border); padding-top: 8px; font-size: 12px; }

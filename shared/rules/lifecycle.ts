@@ -94,14 +94,9 @@ export function isOverdue(request: { status: Status; deliver_by: string }, now: 
   return isActive(request.status) && Date.parse(request.deliver_by) < now;
 }
 
-/** How long after its deadline a delivery occurred. On time is zero or less. */
-export function lateBy(delivery: { deliver_by: string; ended_at: string }): number {
-  return Date.parse(delivery.ended_at) - Date.parse(delivery.deliver_by);
-}
-
 /** Rounded up, so that only a delivery on time has none. */
 export function minutesLate(delivery: { deliver_by: string; ended_at: string }): number {
-  return Math.max(0, Math.ceil(lateBy(delivery) / MINUTE));
+  return Math.max(0, Math.ceil((Date.parse(delivery.ended_at) - Date.parse(delivery.deliver_by)) / MINUTE));
 }
 
 export function wasRecordedOffline(event: { at: string; occurred_at: string }): boolean {

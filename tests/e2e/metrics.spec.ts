@@ -77,7 +77,7 @@ async function threeMonths(server: TestServer) {
     request: { description: "Display stand" },
     bid: { amount: 42 },
   });
-  server.clock.advance(3 * HOUR + 12 * MINUTE);
+  server.clock.advance(3 * HOUR + 11 * MINUTE);
   await server.drive(pedal, late.request, "delivered");
   await jobOn("2031-04-02", "delivered", { vendor, operator });
   return vendor;

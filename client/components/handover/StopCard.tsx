@@ -4,6 +4,7 @@ import type { RequestDetail } from "@shared/contract/views";
 import { pinOf, type End } from "@shared/rules/distance";
 import { isOverdue } from "@shared/rules/lifecycle";
 import { Button, Card, Pill, Row, Stack, Text } from "@/components";
+import { joinParts } from "@/domain/format";
 import { useClock } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
 import { callPhone, openDirections } from "@/platform/other-apps";
@@ -42,7 +43,13 @@ export function StopCard({ request, end }: { request: RequestDetail; end: End })
           {address}
         </Text>
         <Text variant="small" color="muted">
-          {[name, phone, ].filter(Boolean).join(" · ")}</Text>{approximate && <Text variant="small" color="warning">The pin is approximate: go by the address.</Text>}
+          {joinParts([name, phone])}
+        </Text>
+        {approximate && (
+          <Text variant="small" color="warning">
+            The pin is approximate: go by the address.
+          </Text>
+        )}
       </Stack>
       <Row wrap>
         <Button

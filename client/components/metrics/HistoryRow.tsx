@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { FigureRow, JobRow } from "@shared/contract/metrics";
 import { Card, Pill, Row, Text } from "@/components";
 import { NO_FIGURE } from "@/domain/figures";
-import { capitalize, plural } from "@/domain/format";
+import { capitalize, joinParts, plural } from "@/domain/format";
 import { outcomeLook } from "@/domain/outcome";
 import { BID_STATUS_LOOK, type Look } from "@/domain/status";
 import { useFormat } from "@/hooks/useFormat";
@@ -38,7 +38,7 @@ function Lines({ title, amount, at, details, look, onPress }: LinesProps): React
       </Row>
       <Row between gap="md">
         <Text variant="small" color="muted" numberOfLines={1}>
-          {(wide ? whole : [capitalize(format.day(at)), known[0]]).join(" · ")}
+          {joinParts(wide ? whole : [capitalize(format.day(at)), known[0]])}
         </Text>
         <View style={styles.pill}>
           <Pill {...look} />

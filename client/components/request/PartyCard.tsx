@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { Party } from "@shared/contract/account";
 import { Avatar, Card, IconButton, Row, Stack, Text } from "@/components";
 import { Star } from "@/components/metrics/Stars";
-import { plural } from "@/domain/format";
+import { joinParts, plural } from "@/domain/format";
 import { VEHICLE_WORDS } from "@/domain/status";
 import { callPhone } from "@/platform/other-apps";
 
@@ -51,7 +51,7 @@ export function PartyCard({ party, hint }: { party: Party; hint?: string }): Rea
       </Row>
       {hint || phone ? (
         <Text variant="small" color="muted" selectable>
-          {[hint, phone && `${party.display_name}, ${phone}`].filter(Boolean).join("\n")}
+          {joinParts([hint, phone && joinParts([party.display_name, phone], ", ")], "\n")}
         </Text>
       ) : null}
     </Card>

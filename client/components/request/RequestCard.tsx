@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import type { DeliveryRequest, Listing, RequestSummary } from "@shared/contract/views";
 import { routeMetres } from "@shared/rules/distance";
-import { isOverdue, lateBy } from "@shared/rules/lifecycle";
+import { isOverdue, minutesLate } from "@shared/rules/lifecycle";
 import { Card, Divider, Icon, Pill, Row, Text, type IconName } from "@/components";
 import { spacing } from "@/constants/theme";
 import { plural, unbroken } from "@/domain/format";
@@ -68,7 +68,7 @@ function TimeFact({ request }: { request: Described }): ReactElement {
   const format = useFormat();
   const overdue = useClock((now) => isOverdue(request, now));
   if (request.status === "delivered" && request.ended_at) {
-    const late = lateBy({ ...request, ended_at: request.ended_at }) > 0;
+    const late = minutesLate({ ...request, ended_at: request.ended_at }) > 0;
     return (
       <Fact
         icon={late ? "clock" : "check"}

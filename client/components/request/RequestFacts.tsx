@@ -3,7 +3,7 @@ import type { DeliveryRequest } from "@shared/contract/views";
 import type { End } from "@shared/rules/distance";
 import { DetailTable } from "@/components";
 import { Photo } from "@/components/Photo";
-import { capitalize } from "@/domain/format";
+import { capitalize, joinParts } from "@/domain/format";
 import { SIZE_WORDS } from "@/domain/status";
 import { useFormat } from "@/hooks/useFormat";
 
@@ -22,7 +22,7 @@ export function RequestFacts({ request }: { request: DeliveryRequest }): ReactEl
           { label: "Drop-off", value: address("dropoff") },
           {
             label: "Recipient",
-            value: [request.recipient_name, request.recipient_phone].filter(Boolean).join("\n"),
+            value: joinParts([request.recipient_name, request.recipient_phone], "\n"),
           },
           { label: "Parcel", value: request.description },
           {

@@ -5,6 +5,7 @@ import type { StatusEvent } from "@shared/contract/jobs";
 import { isDetail, type RequestDetail } from "@shared/contract/views";
 import { wasRecordedOffline, type Step } from "@shared/rules/lifecycle";
 import { Button, Card, QueryView, Row, Text } from "@/components";
+import { joinParts } from "@/domain/format";
 import { EVENT_TITLES, explain, markOf, upcomingSteps } from "@/domain/timeline";
 import { useFormat, type Format } from "@/hooks/useFormat";
 import { eventsQuery, useRequest } from "@/hooks/useRequest";
@@ -27,7 +28,7 @@ function entryOf(event: StatusEvent, request: RequestDetail | null, format: Form
     title: EVENT_TITLES[event.kind] + (award ? ` at ${format.money(award, request.currency)}` : ""),
     time: format.when(event.occurred_at),
     words: ownWords ? why : null,
-    caption: [event.actor_name, !ownWords && why].filter(Boolean).join(" · "),
+    caption: joinParts([event.actor_name, !ownWords && why]),
     warning: wasRecordedOffline(event) ? `Recorded offline, received ${format.when(event.at)}` : undefined,
   };
 }

@@ -9,7 +9,7 @@ import { RequestFacts } from "@/components/request/RequestFacts";
 import { StatusNotice } from "@/components/request/StatusNotice";
 import { Timeline } from "@/components/request/Timeline";
 import { useProfile } from "@/contexts/SessionContext";
-import { capitalize } from "@/domain/format";
+import { capitalize, joinParts } from "@/domain/format";
 import { timingWords } from "@/domain/outcome";
 import { useAppNavigation, useParams } from "@/hooks/useAppNavigation";
 import { useFormat } from "@/hooks/useFormat";
@@ -32,8 +32,7 @@ function Terms({ request }: { request: RequestDetail }): ReactElement {
         ...Object.entries({ Vendor: vendor, Operator: operator }).map(([label, party]) => ({
           label,
           value:
-            party &&
-            [...new Set([party.business_name, party.display_name, party.phone])].filter(Boolean).join("\n"),
+            party && joinParts([...new Set([party.business_name, party.display_name, party.phone])], "\n"),
         })),
       ]}
     />

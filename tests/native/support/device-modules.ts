@@ -124,6 +124,13 @@ export const DEVICE_MODULES: Record<string, object> = {
     Directory: Entry,
     Paths: { document: "file:///documents", cache: "file:///cache" },
   },
+  "expo-print": {
+    async printToFileAsync({ html }: { html: string }) {
+      device.printed.push(html);
+      return { uri: newFile() };
+    },
+  },
+  "expo-sharing": { shareAsync: async (uri: string) => void device.shared.push(uri) },
   "@react-native-community/datetimepicker": {
     default: "DateTimePicker",
     DateTimePickerAndroid: { open: jest.fn() },

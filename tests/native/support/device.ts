@@ -16,6 +16,9 @@ const factoryFresh = () => ({
   texts: new Map<string, string>(),
   /** Where each photo came from. */
   pickers: [] as ("camera" | "library")[],
+  /** The pages turned into PDFs, and the files given to the share sheet. */
+  printed: [] as string[],
+  shared: [] as string[],
   notifications: [] as Notification[],
   runningTasks: new Set<string>(),
 });

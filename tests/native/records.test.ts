@@ -1,0 +1,22 @@
+import { act } from "@testing-library/react-native";
+import { endSession } from "@/stores/session";
+import { launch, eventually, tap } from "./support/app";
+import { device } from "./support/device";
+import { server } from "./support/outside";
+
+test("the export and a receipt go to the share sheet as named files, which signing out removes", async () => {
+  const { operator, request } = await server.job("delivered");
+  await launch(operator, "courier://operator/metrics");
+  await tap("Export CSV");
+  await eventually(() => expect(device.shared).toEqual([expect.stringMatching(/history-.*\.csv$/)]));
+  expect(Buffer.from(device.texts.get(device.shared[0]!)!).toString()).toContain(request.reference);
+
+  await tap(/^Two boxes of books/);
+  await tap("Receipt");
+  await eventually(() => expect(device.shared[1]).toContain(`receipt-${request.reference}.pdf`));
+  expect(device.printed).toEqual([expect.stringContaining("Proof of delivery")]);
+  expect([...device.files]).toEqual(device.shared);
+
+  await act(endSession);
+  expect([...device.files]).toEqual([]);
+});
