@@ -7,10 +7,20 @@ export interface Point {
 
 export const EARTH_RADIUS_METRES = 6_371_008.8;
 
-const LATITUDE = "Latitude must be a number from -90 to 90.";
-const LONGITUDE = "Longitude must be a number from -180 to 180.";
-export const latitude = z.number({ error: LATITUDE }).min(-90, LATITUDE).max(90, LATITUDE);
-export const longitude = z.number({ error: LONGITUDE }).min(-180, LONGITUDE).max(180, LONGITUDE);
+/** Under a micrometre. PostgreSQL refuses arithmetic whose result is too small to hold, so less than this is 0. */
+const LEAST_DEGREES = 1e-12;
+
+function degrees(name: string, most: number): z.ZodNumber {
+  const error = `${name} must be a number from -${most} to ${most}.`;
+  return z
+    .number({ error })
+    .min(-most, error)
+    .max(most, error)
+    .overwrite((value) => (Math.abs(value) < LEAST_DEGREES ? 0 : value));
+}
+
+export const latitude = degrees("Latitude", 90);
+export const longitude = degrees("Longitude", 180);
 
 const RADIANS = Math.PI / 180;
 

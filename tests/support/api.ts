@@ -25,7 +25,11 @@ export interface Answer<R extends Route> {
 export type Api = ReturnType<typeof apiAt>;
 
 /** Calls the contract's routes over real HTTP. Every JSON success is checked against its route's schema. */
-export function apiAt(url: string, token?: string) {
+export function apiAt(
+  url: string,
+  token?: string,
+  send: (url: string, init: RequestInit) => Promise<Response> = fetch,
+) {
   async function call<R extends Route>(route: R, options: CallOptions<R> = {}): Promise<Answer<R>> {
     const { params, query = {}, body, file, key = randomUUID() } = options;
     const headers: Record<string, string> = { ...(token && { authorization: `Bearer ${token}` }) };
@@ -44,7 +48,7 @@ export function apiAt(url: string, token?: string) {
         value === undefined || value === null ? [] : [[name, String(value)]],
       ),
     );
-    const response = await fetch(`${url}${pathFor(route, params)}?${search}`, {
+    const response = await send(`${url}${pathFor(route, params)}?${search}`, {
       method: route.method.toUpperCase(),
       headers: { ...headers, ...options.headers },
       body: payload,

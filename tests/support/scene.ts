@@ -4,7 +4,7 @@ import { isActive, type Status } from "@shared/rules/lifecycle";
 import { HOUR } from "@shared/rules/time";
 import type { CallOptions } from "./api";
 import type { TestServer } from "./server";
-import { PASSWORD, photoBytes, type User } from "./world";
+import { PASSWORD, photoBytes, type User, type World } from "./world";
 
 export const ALL_ROUTES = Object.entries<Route>(routes);
 
@@ -76,7 +76,7 @@ const SPREADSHEET = "Pickup,Drop-off\n4 Kirkgate Leeds,12 Dock Rd Bradford\n";
  * so a new route needs nothing here unless it requires a new field, and then this throws and names it.
  */
 export async function callFor(
-  server: TestServer,
+  server: World,
   route: Route,
   { request, unbid, bid, proof }: Scene,
   user?: User,

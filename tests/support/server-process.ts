@@ -5,6 +5,8 @@ import { packagePath } from "../../server/paths";
 type Environment = Record<string, string>;
 
 const FROM_SOURCE = [process.execPath, "--import", "tsx", packagePath("server/index.ts")];
+/** Starts several times as fast. `npm test` and `npm run bench` build it first. */
+export const BUILT = [process.execPath, packagePath("dist/courier.mjs")];
 
 /** Runs the real `courier` command. It inherits no setting, so it can never reach a developer's own database. */
 export function spawnCourier(
@@ -26,10 +28,12 @@ export function spawnCourier(
     return new Promise<string>((resolve, reject) => {
       const look = () => {
         const url = /listening on (http\S+)/.exec(output.stdout)?.[1];
-        if (url) resolve(url);
+        if (!url) return;
+        child.stdout.off("data", look);
+        resolve(url);
       };
-      look();
       child.stdout.on("data", look);
+      look();
       void ended.then(({ stderr }) => reject(new Error(`The server ended: ${stderr}`)));
     });
   }
