@@ -76,7 +76,7 @@ export function formatRate(rate: number | null): string {
   return rate === null ? NO_FIGURE : `${wholePercent(rate)}%`;
 }
 
-export function formatParts(part: number, whole: number): string {
+function formatParts(part: number, whole: number): string {
   return `${part.toLocaleString()} of ${whole.toLocaleString()}`;
 }
 

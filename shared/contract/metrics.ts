@@ -93,7 +93,7 @@ export const FIGURES = {
   operator: ["bids_placed", "win_rate", "jobs_delivered", "on_time_rate", "rating_avg", "earnings"],
 } as const;
 export type Figure = (typeof FIGURES)[keyof typeof FIGURES][number];
-export const ALL_FIGURES = [...new Set<Figure>([...FIGURES.vendor, ...FIGURES.operator])];
+const ALL_FIGURES = [...new Set<Figure>([...FIGURES.vendor, ...FIGURES.operator])];
 
 /** In each kind of row, `at` is the time that puts it in the period. */
 export const JobRow = z.object({

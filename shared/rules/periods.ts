@@ -31,7 +31,7 @@ export function addDays(date: string, days: number): string {
   return dateOf(Date.parse(date) + days * DAY);
 }
 
-export function dayCount({ from, to }: DateRange): number {
+function dayCount({ from, to }: DateRange): number {
   return (Date.parse(to) - Date.parse(from)) / DAY + 1;
 }
 
