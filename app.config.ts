@@ -54,11 +54,12 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission:
           "Courier uses your position to find requests near you, to place a pin, and to show a sender where their parcel is.",
+        // Never shown, but the App Store wants a text for each prompt that a linked library could raise.
         locationAlwaysAndWhenInUsePermission: ALWAYS,
         locationAlwaysPermission: ALWAYS,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
-        isAndroidBackgroundLocationEnabled: true,
+        // Sharing starts on screen and goes on as a foreground service, which needs no "all the time" permission.
         isAndroidForegroundServiceEnabled: true,
       },
     ],

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing, type Column } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/useBottomInset";
+import { Rows, type RowsHandle } from "@/platform/rows";
 import { Stack } from "./Layout";
 import { isStandingIn, QueryPlaceholder, type QueryState } from "./QueryView";
 import { columnStyle } from "./Screen";
@@ -14,8 +14,12 @@ interface ListQuery extends QueryState {
   rewind?: () => void;
 }
 
-interface Props<Item> extends Pick<FlashListProps<Item>, "getItemType" | "extraData"> {
-  ref?: Ref<FlashListRef<Item>>;
+interface Props<Item> {
+  ref?: Ref<RowsHandle>;
+  /** Rows of one type are recycled among themselves. */
+  getItemType?: (item: Item) => string;
+  /** Redraws the rows when it changes. */
+  extraData?: unknown;
   query: ListQuery;
   items: readonly Item[];
   renderItem: (item: Item) => ReactNode;
@@ -58,7 +62,7 @@ export function List<Item>({
   }, [wantsMore, fetchNextPage]);
 
   return (
-    <FlashList
+    <Rows
       data={unanswered ? [] : items}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={cell}>{renderItem(item)}</View>}
@@ -71,8 +75,6 @@ export function List<Item>({
       onEndReachedThreshold={1}
       refreshing={refreshing && query.fetchStatus !== "paused"}
       onRefresh={refresh}
-      // New rows arrive at the top, and should be seen there.
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingTop: spacing.sm, paddingBottom: padding }}

@@ -130,3 +130,5 @@ export const qrColors = { ink: light.colors.text, paper: light.colors.page } as 
 
 /** The second name is the web's, whose switch is otherwise teal. */
 export const switchThumb = { thumbColor: light.colors.page, activeThumbColor: light.colors.page };
+
+export const pressedLook = { scale: 0.98, opacity: 0.8 } as const;

@@ -15,7 +15,7 @@ import { useWide } from "@/hooks/useWide";
 import { AppHeader } from "./AppHeader";
 import { JobUpkeep } from "./JobUpkeep";
 import type { ScreenMap, TabEntry } from "./screen-map";
-import { screenLayout } from "./ScreenFrame";
+import { screenLayout, WhileFocused } from "./ScreenFrame";
 import { Sidebar } from "./Sidebar";
 import { TabBar } from "./TabBar";
 
@@ -29,7 +29,7 @@ function Tabs({ tabs }: { tabs: TabEntry[] }): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="history"
-      screenLayout={screenLayout}
+      screenLayout={(screen) => <WhileFocused grow>{screenLayout(screen)}</WhileFocused>}
       tabBar={(bar) => <TabBar tabs={tabs} {...bar} />}
     >
       {tabs.map(({ name, title, component, column }, index) => (
@@ -40,12 +40,12 @@ function Tabs({ tabs }: { tabs: TabEntry[] }): ReactElement {
           options={{
             title,
             header: ({ options }) => (
-              <AppHeader
+              <WhileFocused><AppHeader
                 home={index === 0}
                 title={options.title}
                 column={column}
                 right={options.headerRight?.({ canGoBack: false })}
-              />
+              /></WhileFocused>
             ),
           }}
         />

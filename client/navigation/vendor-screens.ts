@@ -19,7 +19,7 @@ export const VENDOR_SCREENS: ScreenMap = {
     { name: "VendorRequest", path: "requests/:id", title: "Request", component: later("VendorRequestScreen") },
     { name: "Tracking", path: "requests/:id/tracking", title: "Tracking", component: later("TrackingScreen") },
     { name: "EditRequest", path: "requests/:id/edit", title: "Edit request", component: later("EditRequestScreen") },
-    { name: "Import", path: "import", title: "Import requests", component: later("ImportScreen") },
+    { name: "Import", path: "import", title: "Import requests", component: later("ImportScreen"), over: "Post" },
     ...COMMON_SCREENS.stack,
   ],
 };

@@ -1,8 +1,4 @@
 import { useEffect, type ReactNode } from "react";
-import { enableScreens } from "react-native-screens";
-
-// Otherwise a tab left behind stays in the page, where the Tab key would still walk through it.
-enableScreens();
 
 export function DeviceRoot({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {

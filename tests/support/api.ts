@@ -38,7 +38,7 @@ export function apiAt(
     if (file !== undefined) {
       payload = new FormData();
       for (const [name, value] of Object.entries(body ?? {})) payload.append(name, String(value));
-      payload.append("file", new Blob([file]), "upload");
+      payload.append("file", new Blob([Buffer.from(file)]), "upload");
     } else if (body) {
       payload = JSON.stringify(body);
       headers["content-type"] = "application/json";

@@ -78,12 +78,12 @@ test("iOS explains in our own words each permission that it asks for", () => {
   });
 });
 
-test("both systems allow location in the background", () => {
+test("both systems allow location in the background, with only the while-using permission", () => {
+  expect(build.permissions).not.toContain("ACCESS_BACKGROUND_LOCATION");
   expect(build.plist.UIBackgroundModes).toContain("location");
   expect(build.permissions).toEqual(
     expect.arrayContaining([
       "ACCESS_FINE_LOCATION",
-      "ACCESS_BACKGROUND_LOCATION",
       "FOREGROUND_SERVICE",
       "FOREGROUND_SERVICE_LOCATION",
       "RECEIVE_BOOT_COMPLETED",

@@ -1,4 +1,3 @@
-import type { FlashListRef } from "@shopify/flash-list";
 import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { JobRow } from "@shared/contract/metrics";
@@ -29,6 +28,7 @@ import { useExport, useHistory, useMetrics } from "@/hooks/useMetrics";
 import { useNow } from "@/hooks/useNow";
 import { useOnline } from "@/hooks/useOnline";
 import { useWide } from "@/hooks/useWide";
+import type { RowsHandle } from "@/platform/rows";
 
 function AgeNotice({ asOf }: { asOf: string }): ReactElement {
   const age = useNow(MINUTE) - Date.parse(asOf);
@@ -45,7 +45,7 @@ export function MetricsScreen(): ReactElement {
   const online = useOnline();
   const period = periodFromParams(useParams<"Metrics">());
   const [filters, setFilters] = useState(NO_FILTERS);
-  const list = useRef<FlashListRef<JobRow>>(null);
+  const list = useRef<RowsHandle>(null);
   const historyTop = useRef(0);
 
   const { week, status, partner } = filters;

@@ -47,8 +47,6 @@ export function JobsScreen(): ReactElement {
   const active = jobs.filter(({ request }) => nextStep(request)).length;
   return (
     <List
-      // The list would move its rows about without reordering them for a screen reader.
-      key={jobs.map(({ request }) => request.id).join()}
       query={query}
       items={jobs}
       keyOf={({ request }) => request.id}

@@ -1,8 +1,8 @@
-import type { TestServer } from "../../support/server";
+import type { World } from "../../support/world";
 
 declare global {
   var outside: {
-    server: TestServer;
+    server: World;
     photo: Uint8Array<ArrayBuffer>;
     WebSocket: typeof WebSocket;
     FormData: typeof FormData;
