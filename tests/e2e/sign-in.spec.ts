@@ -3,7 +3,10 @@ import { PASSWORD } from "../support/world";
 import { expect, expectAccessible, screenshot, test } from "./support";
 import { button, field, signIn } from "./support/onboarding";
 
-test("a new Operator hears of each mistake at its field, and ends up with a profile", async ({ server, open }) => {
+test("a new Operator hears of each mistake at its field, and ends up with a profile", async ({
+  server,
+  open,
+}) => {
   const taken = await server.vendor();
   const page = await open(null);
   await expect(page).toHaveURL("/welcome");
@@ -49,11 +52,21 @@ test("a new Operator hears of each mistake at its field, and ends up with a prof
 
   await expect(page).toHaveURL("/operator/marketplace");
   await expect(page.getByRole("tab")).toHaveText([/Marketplace/, /My Bids/, /Jobs/, /Metrics/, /Account/]);
-  const { profile } = await server.anonymous.ok(routes.signIn, { body: { email: "sam@example.com", password: PASSWORD } });
-  expect(profile).toMatchObject({ role: "operator", phone: "+441632960123", vehicle_type: "van", currency: "GBP" });
+  const { profile } = await server.anonymous.ok(routes.signIn, {
+    body: { email: "sam@example.com", password: PASSWORD },
+  });
+  expect(profile).toMatchObject({
+    role: "operator",
+    phone: "+441632960123",
+    vehicle_type: "van",
+    currency: "GBP",
+  });
 });
 
-test("a link followed while signed out opens after sign-in, and survives reload and Back", async ({ server, open }) => {
+test("a link followed while signed out opens after sign-in, and survives reload and Back", async ({
+  server,
+  open,
+}) => {
   const vendor = await server.vendor();
   const request = await server.post(vendor);
   const page = await open(null, `/vendor/requests/${request.id}`);
@@ -90,7 +103,9 @@ test("a session that the server ends goes back to sign-in, and says so", async (
 });
 
 test("from 768 px the tabs are a sidebar, which stays beside deeper screens", async ({ server, open }) => {
-  const page = await open(await server.vendor(), "/vendor/account/profile", { viewport: { width: 768, height: 800 } });
+  const page = await open(await server.vendor(), "/vendor/account/profile", {
+    viewport: { width: 768, height: 800 },
+  });
   const sidebar = page.getByRole("navigation");
   await expect(sidebar.getByRole("tab", { selected: true })).toBeVisible();
   await expectAccessible(page);
@@ -99,4 +114,15 @@ test("from 768 px the tabs are a sidebar, which stays beside deeper screens", as
   await page.setViewportSize({ width: 767, height: 800 });
   await expect(sidebar).toBeHidden();
   await expect(page.getByRole("tab", { name: "Metrics", selected: true })).toBeVisible();
+});
+
+test("the keyboard cannot reach a tab that was left behind", async ({ server, open }) => {
+  const page = await open(await server.vendor());
+  const bell = await button(page, "Alerts").elementHandle();
+  const post = await button(page, "Post a request").elementHandle();
+  await page.getByRole("tab", { name: "Account" }).press("Space");
+  await expect(button(page, "Edit profile")).toBeVisible();
+  for (const control of [bell!, post!]) {
+    expect(await control.evaluate((node) => (node.focus(), document.activeElement === node))).toBe(false);
+  }
 });

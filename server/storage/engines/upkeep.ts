@@ -1,3 +1,4 @@
+import { clearInterval, setInterval } from "node:timers";
 import type pg from "pg";
 
 const EVERY_MS = 30_000;
