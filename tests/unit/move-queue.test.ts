@@ -6,7 +6,16 @@ import { STEPS, type Step } from "@shared/rules/lifecycle";
 import { iso, MINUTE } from "@shared/rules/time";
 import { countdown, digitsIn, triesLeft } from "@/domain/handover";
 import { codeInQr, nextStep } from "@/domain/jobs";
-import { amend, enqueue, movesOf, predict, refuse, withProof, type MoveQueue, type NewMove } from "@/domain/move-queue";
+import {
+  amend,
+  enqueue,
+  movesOf,
+  predict,
+  refuse,
+  withProof,
+  type MoveQueue,
+  type NewMove,
+} from "@/domain/move-queue";
 import { oneAtATime } from "@/lib/outbox/one-at-a-time";
 
 const NOON = Date.UTC(2031, 2, 17, 12);
@@ -14,9 +23,20 @@ const at = (minutes: number) => iso(NOON + minutes * MINUTE);
 const AWARDED = { id: "a", status: "awarded", arrived_at: null, picked_up_at: null } as DeliveryRequest;
 const WRONG = { fault: "code", message: "That code was wrong." } as const;
 
-const move = (step: Step, minutes: number, more: Partial<NewMove> = {}) => ({ key: `${step}-${minutes}`, request_id: "a", step, occurred_at: at(minutes), ...more });
+const move = (step: Step, minutes: number, more: Partial<NewMove> = {}) => ({
+  key: `${step}-${minutes}`,
+  request_id: "a",
+  step,
+  occurred_at: at(minutes),
+  ...more,
+});
 const queueOf = (...moves: NewMove[]) => moves.reduce<MoveQueue>(enqueue, { moves: [], proofs: {} });
-const wholeJob = () => queueOf(move("picked_up", 0, { code: "1111" }), move("in_transit", 1), move("delivered", 30, { code: "2222" }));
+const wholeJob = () =>
+  queueOf(
+    move("picked_up", 0, { code: "1111" }),
+    move("in_transit", 1),
+    move("delivered", 30, { code: "2222" }),
+  );
 
 describe("the move queue", () => {
   test("a refusal reverts its move and parks the later ones until the code is corrected, at its first time", () => {
@@ -26,8 +46,18 @@ describe("the move queue", () => {
     expect(predict(AWARDED, refused.moves).status).toBe("awarded");
 
     const corrected = enqueue(refused, move("picked_up", 60, { code: "1112" }));
-    expect(corrected.moves[0]).toMatchObject({ key: "picked_up-60", code: "1112", occurred_at: at(0), state: "waiting" });
+    expect(corrected.moves[0]).toMatchObject({
+      key: "picked_up-60",
+      code: "1112",
+      occurred_at: at(0),
+      state: "waiting",
+    });
     expect(corrected.moves.slice(1)).toEqual(queue.moves.slice(1));
+  });
+
+  test("a problem reported before the refusal came is parked with the rest", () => {
+    const queue = queueOf(move("picked_up", 0, { code: "1111" }), move("failed", 9, { reason: "Nobody in" }));
+    expect(predict(AWARDED, refuse(queue, queue.moves[0]!, WRONG, NOON).moves).status).toBe("awarded");
   });
 
   test("a code refused at the door gives no early time to the one that is accepted later", () => {
@@ -39,19 +69,29 @@ describe("the move queue", () => {
   test("scanning a code that was already typed keeps its key, and typing another drops the proof", () => {
     const scanned = enqueue(wholeJob(), move("picked_up", 5, { code: "1111", verified: true }));
     expect(scanned.moves[0]).toMatchObject({ key: "picked_up-0", verified: true });
-    expect(enqueue(scanned, move("picked_up", 6, { code: "9999" })).moves[0]).toMatchObject({ key: "picked_up-6", verified: false });
+    expect(enqueue(scanned, move("picked_up", 6, { code: "9999" })).moves[0]).toMatchObject({
+      key: "picked_up-6",
+      verified: false,
+    });
   });
 
   test("reporting a problem drops that job's refused and parked moves, and no other job's", () => {
     const queue = enqueue(wholeJob(), move("arrived", 2, { request_id: "b" }));
-    const failed = enqueue(refuse(queue, queue.moves[0]!, WRONG, NOON), move("failed", 40, { reason: "No code" }));
+    const failed = enqueue(
+      refuse(queue, queue.moves[0]!, WRONG, NOON),
+      move("failed", 40, { reason: "No code" }),
+    );
     expect(failed.moves.map(({ key }) => key)).toEqual(["arrived-2", "failed-40"]);
   });
 
   test("a new photo sends a delivery again under a new key, with its code", () => {
     const queue = wholeJob();
     const refused = refuse(queue, queue.moves[2]!, { fault: "photo", message: "Gone" }, NOON);
-    expect(withProof(refused, "a", { photo: "p", key: "k" }, "fresh").moves[2]).toMatchObject({ key: "fresh", code: "2222", state: "waiting" });
+    expect(withProof(refused, "a", { photo: "p", key: "k" }, "fresh").moves[2]).toMatchObject({
+      key: "fresh",
+      code: "2222",
+      state: "waiting",
+    });
   });
 
   test("accepted moves carry a job on from a saved copy that is older than they are", () => {
@@ -73,7 +113,9 @@ describe("the move queue", () => {
 
   test("calls made during a send share one more, and a failure stops none", async () => {
     const ends: (() => void)[] = [];
-    const send = oneAtATime(() => new Promise<void>((resolve, reject) => ends.push(ends.length ? resolve : reject)));
+    const send = oneAtATime(
+      () => new Promise<void>((resolve, reject) => ends.push(ends.length ? resolve : reject)),
+    );
     const first = send().catch(() => "failed");
     await expect.poll(() => ends.length).toBe(1);
     const later = [send(), send()];
@@ -103,16 +145,27 @@ describe("code entry", () => {
 
   test("a lock that has run out gives five new tries, with no word from the server", () => {
     const locked = { attempts_left: 0, locked_until: at(10) };
-    expect([triesLeft(locked, NOON + 10 * MINUTE - 1), triesLeft(locked, NOON + 10 * MINUTE)]).toEqual([0, 5]);
+    expect([triesLeft(locked, NOON + 10 * MINUTE - 1), triesLeft(locked, NOON + 10 * MINUTE)]).toEqual([
+      0, 5,
+    ]);
     expect([600_400, 65_000, 1].map(countdown)).toEqual(["10:00", "1:05", "0:01"]);
   });
 
   test("a QR gives its code only for the job and step that it was made for", () => {
     const needed = { request_id: crypto.randomUUID(), handover: "pickup" } as const;
-    const scan = (changes = {}) => codeInQr(qrText({ ...needed, salt: "0".repeat(32), code: "0482", ...changes }), needed, () => undefined);
+    const scan = (changes = {}) =>
+      codeInQr(
+        qrText({ ...needed, salt: "0".repeat(32), code: "0482", ...changes }),
+        needed,
+        () => undefined,
+      );
     expect(scan()).toEqual({ code: "0482" });
-    expect(scan({ request_id: crypto.randomUUID() })).toEqual({ problem: expect.stringContaining("another job") });
+    expect(scan({ request_id: crypto.randomUUID() })).toEqual({
+      problem: expect.stringContaining("another job"),
+    });
     expect(scan({ handover: "delivery" })).toEqual({ problem: expect.stringContaining("delivery QR") });
-    expect(codeInQr("https://example.com/0482", needed, () => undefined)).toEqual({ problem: "That is not a Courier handover QR." });
+    expect(codeInQr("https://example.com/0482", needed, () => undefined)).toEqual({
+      problem: "That is not a Courier handover QR.",
+    });
   });
 });
