@@ -39,8 +39,14 @@ export function presetsAt(now: number, zone: string): { value: Preset; label: st
   const isToday = later <= `${wallDate(now, zone)}T${LAST_PICKUP_HOUR}:00`;
   return [
     { value: "soon", label: "Soon", pickup: soon(now) },
-    ...(isToday ? [{ value: "later" as const, label: "Later today", pickup: fromWallTime(later, zone) }] : []),
-    { value: "tomorrow", label: "Tomorrow", pickup: fromWallTime(`${wallDate(now, zone, 1)}T${MORNING}`, zone) },
+    ...(isToday
+      ? [{ value: "later" as const, label: "Later today", pickup: fromWallTime(later, zone) }]
+      : []),
+    {
+      value: "tomorrow",
+      label: "Tomorrow",
+      pickup: fromWallTime(`${wallDate(now, zone, 1)}T${MORNING}`, zone),
+    },
   ];
 }
 
@@ -50,7 +56,13 @@ export function usualWindow(metres: number | null): number {
 }
 
 export function presetTimes(preset: Preset, pickup: number, window: number): Times {
-  return { preset, window, pickup_from: iso(pickup), deliver_by: iso(pickup + window), bidding_closes_at: "" };
+  return {
+    preset,
+    window,
+    pickup_from: iso(pickup),
+    deliver_by: iso(pickup + window),
+    bidding_closes_at: "",
+  };
 }
 
 export function soonTimes(now: number, window: number): Times {
@@ -60,6 +72,7 @@ export function soonTimes(now: number, window: number): Times {
 /** "Soon" is counted from now, so it moves on when a draft has been left lying. Other times never move. */
 export function renewedTimes(times: Times, now: number, metres: number | null): Times | null {
   const isBlank = !times.pickup_from && !times.deliver_by;
-  const isStale = times.preset === "soon" && Date.parse(times.pickup_from) < now + LIMITS.pickupLead + SLACK / 2;
+  const isStale =
+    times.preset === "soon" && Date.parse(times.pickup_from) < now + LIMITS.pickupLead + SLACK / 2;
   return isBlank || isStale ? soonTimes(now, times.window ?? usualWindow(metres)) : null;
 }

@@ -53,7 +53,7 @@ export function useJobRun(request: RequestDetail): JobRun {
 
   const move: JobRun["move"] = async (made) => {
     const waitsForVerdict = made.code && online;
-if (waitsForVerdict) setAsking(made);
+    if (waitsForVerdict) setAsking(made);
     const saved = await save((now) =>
       enqueue(now, { ...made, key: newKey(), request_id: id, occurred_at: iso(Date.now()) }),
     );

@@ -41,7 +41,8 @@ export function useProfileForm(role: Role, existing?: Profile, onSaved?: () => v
     // Looking an unchanged city up again could only move it.
     const unmoved = existing?.base_city === values.base_city;
     const town = unmoved ? existing : await resolvePlace(values.base_city);
-    if (!town) return form.setError("base_city", { message: "We do not know that town. Try the nearest larger one." });
+    if (!town)
+      return form.setError("base_city", { message: "We do not know that town. Try the nearest larger one." });
     const phone = readPhone(values.phone, town.country);
     if (phone.problem !== undefined)
       return form.setError("phone", { message: phone.problem }, { shouldFocus: true });
@@ -50,7 +51,10 @@ export function useProfileForm(role: Role, existing?: Profile, onSaved?: () => v
     onSaved?.();
   };
 
-  return { form, submit: form.handleSubmit((values) => save(values).catch((error: ApiError) => showRefusal(form, error))) };
+  return {
+    form,
+    submit: form.handleSubmit((values) => save(values).catch((error: ApiError) => showRefusal(form, error))),
+  };
 }
 
 /** An earlier try may have worked though its answer was lost, or another device got there first. */

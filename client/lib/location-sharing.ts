@@ -9,7 +9,10 @@ const followQueue = oneAtATime(async () => ((await pingQueue.read()).sharing ? s
 
 /** A feed that will not start shows as a lack of positions, and is started again when the app is next in front. */
 export async function shareLocation(sharing: boolean): Promise<void> {
-  await pingQueue.change((queue) => ({ ...queue, sharing, last: sharing ? queue.last : null })).then(followQueue).catch(() => undefined);
+  await pingQueue
+    .change((queue) => ({ ...queue, sharing, last: sharing ? queue.last : null }))
+    .then(followQueue)
+    .catch(() => undefined);
 }
 
 // A fix is stored before anything else can fail, such as reading the token on a locked phone.

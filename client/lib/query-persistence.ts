@@ -8,7 +8,12 @@ import { keys } from "./query-keys";
 
 /** Raise it when the shape of an answer changes, and every device drops its copy. */
 const FORMAT = "1";
-const SAVED_KINDS = new Set<unknown>([keys.everyRequest[0], keys.lists[0], keys.alerts[0], keys.addressBook[0]]);
+const SAVED_KINDS = new Set<unknown>([
+  keys.everyRequest[0],
+  keys.lists[0],
+  keys.alerts[0],
+  keys.addressBook[0],
+]);
 const SAVED_PAGES = 5;
 /** Android cannot read back a stored value of over 2 MB, and a browser has 5 MB for everything. */
 const SAVED_CHARACTERS = 900_000;

@@ -40,12 +40,14 @@ function Tabs({ tabs }: { tabs: TabEntry[] }): ReactElement {
           options={{
             title,
             header: ({ options }) => (
-              <WhileFocused><AppHeader
-                home={index === 0}
-                title={options.title}
-                column={column}
-                right={options.headerRight?.({ canGoBack: false })}
-              /></WhileFocused>
+              <WhileFocused>
+                <AppHeader
+                  home={index === 0}
+                  title={options.title}
+                  column={column}
+                  right={options.headerRight?.({ canGoBack: false })}
+                />
+              </WhileFocused>
             ),
           }}
         />

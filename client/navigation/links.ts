@@ -15,11 +15,13 @@ export function roleLinks(role: Role, { tabs, stack }: ScreenMap): Links {
     // With the tabs beneath it, a screen opened by a link has somewhere to go back to.
     config: { initialRouteName: "Tabs", screens: { Tabs: { screens: paths(tabs) }, ...paths(stack) } },
     getStateFromPath: (path, config) => {
-const state = getStateFromPath(path, config) ?? { routes: [{ name: "Tabs" }] };
-const top = state.routes[1];
-const over = stack.find(({ name }) => name === top?.name)?.over;
-return top && over ? { ...state, routes: [{ name: "Tabs", state: { routes: [{ name: over }] } }, top] } : state;
-},
+      const state = getStateFromPath(path, config) ?? { routes: [{ name: "Tabs" }] };
+      const top = state.routes[1];
+      const over = stack.find(({ name }) => name === top?.name)?.over;
+      return top && over
+        ? { ...state, routes: [{ name: "Tabs", state: { routes: [{ name: over }] } }, top] }
+        : state;
+    },
   };
 }
 

@@ -5,7 +5,8 @@ import type { ScreenMap } from "./screen-map";
 
 export const OPERATOR_SCREENS: ScreenMap = {
   tabs: [
-    { name: "Marketplace",
+    {
+      name: "Marketplace",
       path: "marketplace",
       title: "Marketplace",
       icon: "compass",
@@ -16,7 +17,12 @@ export const OPERATOR_SCREENS: ScreenMap = {
     ...COMMON_SCREENS.tabs,
   ],
   stack: [
-    { name: "OperatorRequest", path: "requests/:id", title: "Request", component: later("OperatorRequestScreen") },
+    {
+      name: "OperatorRequest",
+      path: "requests/:id",
+      title: "Request",
+      component: later("OperatorRequestScreen"),
+    },
     { name: "JobRun", path: "jobs/:id", title: "Job", component: later("JobRunScreen"), over: "Jobs" },
     ...COMMON_SCREENS.stack,
   ],

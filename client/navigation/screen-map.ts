@@ -15,8 +15,9 @@ interface ScreenEntry<Name> {
 
 export type TabEntry = ScreenEntry<keyof TabParams> & { icon: IconName; label?: string };
 export type StackEntry = ScreenEntry<keyof StackParams> & {
-/** The tab that Back leads to after a link or a reload, if not the first. */
-over?: keyof TabParams };
+  /** The tab that Back leads to after a link or a reload, if not the first. */
+  over?: keyof TabParams;
+};
 
 /** All of one role's screens. The navigators, the tab bar, the sidebar and the links are drawn from it. */
 export interface ScreenMap {

@@ -16,7 +16,11 @@ export function Press({ style, ...rest }: PressProps): ReactElement {
 
   const press = (down: boolean): void => {
     setPressed(down);
-    Animated.spring(scale, { toValue: down ? pressedLook.scale : 1, speed: 40, useNativeDriver: true }).start();
+    Animated.spring(scale, {
+      toValue: down ? pressedLook.scale : 1,
+      speed: 40,
+      useNativeDriver: true,
+    }).start();
   };
 
   return (

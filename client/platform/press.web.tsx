@@ -13,7 +13,13 @@ export function Press({ style, ...rest }: PressProps): ReactElement {
       rest.onPress?.(event);
     },
   };
-  return <Pressable {...spaceBar} style={({ pressed }) => [styles.resting, style, pressed && styles.pressed]} {...rest} />;
+  return (
+    <Pressable
+      {...spaceBar}
+      style={({ pressed }) => [styles.resting, style, pressed && styles.pressed]}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,7 +6,16 @@ export interface RowsHandle {
 }
 
 /** A long list that draws only the rows near the screen. */
-export function Rows<Item>({ ref, ...props }: FlashListProps<Item> & { ref?: Ref<RowsHandle> }): ReactElement {
+export function Rows<Item>({
+  ref,
+  ...props
+}: FlashListProps<Item> & { ref?: Ref<RowsHandle> }): ReactElement {
   // New rows arrive at the top, and should be seen there.
-  return <FlashList ref={ref as Ref<FlashListRef<Item>>} maintainVisibleContentPosition={{ disabled: true }} {...props} />;
+  return (
+    <FlashList
+      ref={ref as Ref<FlashListRef<Item>>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
 }

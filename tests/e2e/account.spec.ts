@@ -127,11 +127,16 @@ test("an account cannot be deleted during a job; afterwards the other party keep
   await expect(record.getByText("Aire Valley Vans")).toHaveCount(0);
 });
 
-test("a session that ended while the app was closed leaves nothing for the next account either", async ({ server, open }) => {
+test("a session that ended while the app was closed leaves nothing for the next account either", async ({
+  server,
+  open,
+}) => {
   const { vendor, request } = await server.job("awarded");
   const next = await server.vendor();
   const page = await open(vendor);
-  await expect.poll(() => page.evaluate(() => localStorage.getItem("query-cache"))).toContain(request.reference);
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem("query-cache")))
+    .toContain(request.reference);
   await page.evaluate(() => localStorage.removeItem("session-token"));
   await page.reload();
 

@@ -12,13 +12,22 @@ async function bid(operator: Page, amount: string) {
 }
 
 async function readCode(vendor: Page, name: string) {
-  return (await vendor.getByRole("group", { name }).getByText(/^\d{4}$/).textContent())!;
+  return (await vendor
+    .getByRole("group", { name })
+    .getByText(/^\d{4}$/)
+    .textContent())!;
 }
 
-test("a Vendor and two Operators go from sign-up to a delivery through the screens alone", async ({ open }) => {
+test("a Vendor and two Operators go from sign-up to a delivery through the screens alone", async ({
+  open,
+}) => {
   test.slow();
   const at = { lat: 53.8, lng: -1.55 };
-  const [vendor, winner, loser] = [await open(null), await open(null, "/", { at }), await open(null, "/", { at })];
+  const [vendor, winner, loser] = [
+    await open(null),
+    await open(null, "/", { at }),
+    await open(null, "/", { at }),
+  ];
   await signUp(vendor, "Vendor", "Kirkgate Books");
   await signUp(winner, "Operator", "Aire Valley Vans");
   await signUp(loser, "Operator", "Pedal Post");
@@ -31,7 +40,10 @@ test("a Vendor and two Operators go from sign-up to a delivery through the scree
 
   await button(vendor, /^Accept £18.50 from/).click();
   await button(vendor, "Accept £18.50").click();
-  const codes = { pickup_code: await readCode(vendor, "Pickup code"), delivery_code: await readCode(vendor, "Delivery code") };
+  const codes = {
+    pickup_code: await readCode(vendor, "Pickup code"),
+    delivery_code: await readCode(vendor, "Delivery code"),
+  };
   await expect(button(loser, "Back to the Marketplace")).toBeVisible();
 
   await button(winner, "Open job").click();

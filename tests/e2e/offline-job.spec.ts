@@ -3,14 +3,7 @@ import { routes } from "@shared/contract";
 import { HOUR, MINUTE, SECOND } from "@shared/rules/time";
 import { BRADFORD, LEEDS, otherCode } from "../support/world";
 import { expect, expectAccessible, screenshot, test } from "./support";
-import {
-  enterCode,
-  expectStep,
-  offlineBanner,
-  
-  savedForOffline,
-  takeProofPhoto,
-} from "./support/job-run";
+import { enterCode, expectStep, offlineBanner, savedForOffline, takeProofPhoto } from "./support/job-run";
 import { button, signIn } from "./support/onboarding";
 
 test.use({ viewport: { width: 360, height: 720 } });
@@ -85,12 +78,12 @@ test("a wrong code typed offline is reverted and corrected, while other jobs go 
   await savedForOffline(page, second.request.reference);
   await page.goOffline();
   await button(page, "Arrived at pickup").click();
-await enterCode(page, "Pickup", otherCode(request.pickup_code));
-await button(page, "Start trip").click();
-await page.context().setGeolocation({ latitude: BRADFORD.lat, longitude: BRADFORD.lng });
-await expect(offlineBanner(page)).toContainText("position");
-await takeProofPhoto(page);
-await enterCode(page, "Delivery", request.delivery_code);
+  await enterCode(page, "Pickup", otherCode(request.pickup_code));
+  await button(page, "Start trip").click();
+  await page.context().setGeolocation({ latitude: BRADFORD.lat, longitude: BRADFORD.lng });
+  await expect(offlineBanner(page)).toContainText("position");
+  await takeProofPhoto(page);
+  await enterCode(page, "Delivery", request.delivery_code);
   await button(page, "Back to jobs").click();
   await button(page, /Proof copies/).click();
   await button(page, "Start trip").click();
@@ -102,7 +95,7 @@ await enterCode(page, "Delivery", request.delivery_code);
   await expect(page.getByText(`Job ${request.reference} needs you`)).toBeVisible();
   await expect.poll(() => server.detail(vendor, second.request)).toMatchObject({ status: "in_transit" });
   await button(page, /Needs you/).click();
-await page.reload();
+  await page.reload();
   await expect(page.getByRole("alert")).toContainText(/was refused.*4 tries left.*2 later steps will follow/);
   await expect(page.getByText("On hold")).toHaveCount(2);
   await expectAccessible(page);
@@ -115,8 +108,10 @@ await page.reload();
   await enterCode(page, "Pickup", request.pickup_code);
   await expectStep(page, "Delivered");
   expect((await server.detail(vendor, request)).ended_at! < reconnected).toBe(true);
-// That position first went up while the server knew of no pickup.
-await expect.poll(() => vendor.ok(routes.getLocation, { params: { id: request.id } })).toMatchObject({ ping: BRADFORD });
+  // That position first went up while the server knew of no pickup.
+  await expect
+    .poll(() => vendor.ok(routes.getLocation, { params: { id: request.id } }))
+    .toMatchObject({ ping: BRADFORD });
 });
 
 test("a cancel beats an offline pickup, and both hear that the parcel may have gone", async ({
@@ -185,7 +180,7 @@ test("waiting moves outlast lost answers, a lock, a cleared photo and an ended s
   await page.goOnline();
   await signIn(page, operator.email);
   await page.getByRole("tab", { name: "Jobs" }).click();
-await button(page, /Waiting/).click();
+  await button(page, /Waiting/).click();
   await expect(page.getByText("The delivery code is locked.")).toBeVisible();
   await screenshot(page, "waiting-lock");
   server.clock.advance(11 * MINUTE);
@@ -213,7 +208,10 @@ test("signing out with work waiting warns first, and leaves none of it", async (
 
 test("on a stalled connection the Operator is not kept at the door", async ({ server, open }) => {
   const { vendor, operator, request } = await server.job("awarded");
-  const page = await open(operator, `/operator/jobs/${request.id}`, { at: LEEDS, before: (fresh) => fresh.clock.install() });
+  const page = await open(operator, `/operator/jobs/${request.id}`, {
+    at: LEEDS,
+    before: (fresh) => fresh.clock.install(),
+  });
   await button(page, "Skip to the pickup code").click();
   const held = new Promise<Route>((resolve) => void page.context().route("**/moves", resolve, { times: 1 }));
   await enterCode(page, "Pickup", request.pickup_code);

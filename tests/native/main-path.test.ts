@@ -43,18 +43,30 @@ test("a Vendor signs up, posts, accepts a bid, follows the parcel and rates the 
 
   const operator = await server.operator();
   const [listing] = (await operator.ok(routes.marketplace)).items;
-  expect(await server.detail(operator, listing!)).toMatchObject({ description: "A box of maps", budget: 25, photo_path: expect.any(String) });
+  expect(await server.detail(operator, listing!)).toMatchObject({
+    description: "A box of maps",
+    budget: 25,
+    photo_path: expect.any(String),
+  });
   await server.bid(operator, listing!, { amount: 18.5 });
   await tap(/^Accept £18.50 from Aire Valley Vans/);
   await tap("Accept £18.50");
   await see("Pickup code");
 
   // The courier knows only what the Vendor's screen shows.
-  const [pickup_code, delivery_code] = screen.getAllByLabelText(/^\d \d \d \d$/).map(({ props }) => props["aria-label"].replaceAll(" ", ""));
+  const [pickup_code, delivery_code] = screen
+    .getAllByLabelText(/^\d \d \d \d$/)
+    .map(({ props }) => props["aria-label"].replaceAll(" ", ""));
   await server.drive(operator, { ...(await server.detail(operator, listing!)), pickup_code }, "in_transit");
   await tap("Track");
   await see(/without a Google Maps key/);
-  await operator.ok(routes.postPings, { body: { pings: [{ lat: listing!.dropoff_lat + 0.018, lng: listing!.dropoff_lng, recorded_at: server.fromNow(0) }] } });
+  await operator.ok(routes.postPings, {
+    body: {
+      pings: [
+        { lat: listing!.dropoff_lat + 0.018, lng: listing!.dropoff_lng, recorded_at: server.fromNow(0) },
+      ],
+    },
+  });
   await see("About 2.0 km");
 
   await server.drive(operator, { ...(await server.detail(operator, listing!)), delivery_code }, "delivered");
@@ -87,12 +99,19 @@ test("an Operator signs up, bids, wins, and delivers against both codes while sh
   await eventually(async () => expect((await server.detail(vendor, request)).status).toBe("in_transit"));
   await eventually(() => expect(device.runningTasks.size).toBe(1));
   await deliverFixes(fixAt({ lat: 53.795, lng: -1.65 }));
-  await eventually(async () => expect((await vendor.ok(routes.getLocation, { params })).ping).toMatchObject({ lat: 53.795, lng: -1.65 }));
+  await eventually(async () =>
+    expect((await vendor.ok(routes.getLocation, { params })).ping).toMatchObject({ lat: 53.795, lng: -1.65 }),
+  );
 
   await tap("Take proof photo");
   await type("Delivery code", delivery_code!);
   await screen.findByRole("button", { name: "Back to jobs" });
-  await eventually(async () => expect(await server.detail(vendor, request)).toMatchObject({ status: "delivered", proof_photo_path: expect.any(String) }));
+  await eventually(async () =>
+    expect(await server.detail(vendor, request)).toMatchObject({
+      status: "delivered",
+      proof_photo_path: expect.any(String),
+    }),
+  );
   await eventually(() => expect(device.runningTasks.size).toBe(0));
   expect(device.pickers).toEqual(["camera"]);
 

@@ -56,7 +56,9 @@ test("with notifications allowed, an alert is a notification, and a tap on it op
   const { vendor, operator, request } = await server.job("awarded");
   await launch(operator);
   await screen.findByRole("button", { name: "Alerts, 1 unread" });
-  await eventually(async () => expect((await operator.ok(routes.getProfile)).push_id).toBe(`local:${Platform.OS}`));
+  await eventually(async () =>
+    expect((await operator.ok(routes.getProfile)).push_id).toBe(`local:${Platform.OS}`),
+  );
 
   await vendor.ok(routes.cancelRequest, { params: { id: request.id }, body: { reason: "<b>Sold</b> out" } });
   await eventually(() => expect(device.notifications).toHaveLength(1));

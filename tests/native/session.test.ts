@@ -44,7 +44,9 @@ test("the token is only in the keychain, and signing out clears the phone", asyn
   await see("Sign out?");
   fireEvent.press(screen.getAllByRole("button", { name: /^Sign out/ }).at(-1)!);
   await see("New here? Create an account");
-  await eventually(async () => expect(await stored()).not.toMatch(new RegExp(`${operator.id}|${request.id}`)));
+  await eventually(async () =>
+    expect(await stored()).not.toMatch(new RegExp(`${operator.id}|${request.id}`)),
+  );
   expect(device.keychain.size).toBe(0);
   expect(device.runningTasks.size).toBe(0);
   expect([...device.files].filter((uri) => uri.includes("documents"))).toEqual([]);
@@ -54,7 +56,8 @@ test("without a network the banner shows and bidding is off, until it returns", 
   const request = await server.post(await server.vendor());
   await launch(await server.operator(), `courier://operator/requests/${request.id}`);
   await screen.findByRole("button", { name: "Place bid", disabled: false });
-  const setNetwork = (isConnected: boolean) => act(() => handlers.network.forEach((tell) => tell({ isConnected })));
+  const setNetwork = (isConnected: boolean) =>
+    act(() => handlers.network.forEach((tell) => tell({ isConnected })));
 
   setNetwork(false);
   await see(/^Offline/);

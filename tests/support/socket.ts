@@ -2,8 +2,6 @@ import { once } from "node:events";
 import { WebSocket } from "ws";
 import { SOCKET_PATH, type ServerMessage } from "@shared/contract/socket";
 
-export type TestSocket = Awaited<ReturnType<typeof openSocket>>;
-
 /** A socket that keeps all it hears. With a token it signs in first. */
 export async function openSocket(url: string, token?: string) {
   const socket = new WebSocket(url.replace("http", "ws") + SOCKET_PATH);

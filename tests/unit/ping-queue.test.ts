@@ -6,7 +6,11 @@ import { afterUpload, nextBatch, withFixes, type PingQueue } from "@/domain/ping
 const NOON = Date.UTC(2031, 2, 17, 12);
 const SHARING: PingQueue = { sharing: true, last: null, unsent: [], early: [] };
 
-const fix = (seconds: number, metresNorth = 0): Ping => ({ lat: 53 + metresNorth / 111_195, lng: -1, recorded_at: iso(NOON + seconds * SECOND) });
+const fix = (seconds: number, metresNorth = 0): Ping => ({
+  lat: 53 + metresNorth / 111_195,
+  lng: -1,
+  recorded_at: iso(NOON + seconds * SECOND),
+});
 const every = (gap: number, count: number) => Array.from({ length: count }, (_, index) => fix(index * gap));
 
 test("standing still for four minutes, a ping is due every 30 s", () => {
@@ -19,7 +23,10 @@ test("moving, one is due every 100 m", () => {
 });
 
 test("setting the clock back does not silence the phone, and a senseless fix is not queued", () => {
-  expect(withFixes(SHARING, [fix(0), fix(-3600), { ...fix(60), lat: NaN }]).unsent).toEqual([fix(0), fix(-3600)]);
+  expect(withFixes(SHARING, [fix(0), fix(-3600), { ...fix(60), lat: NaN }]).unsent).toEqual([
+    fix(0),
+    fix(-3600),
+  ]);
 });
 
 test("nothing is taken once sharing has stopped", () => {

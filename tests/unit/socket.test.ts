@@ -8,7 +8,11 @@ import { PATIENCE, QUIET } from "@/lib/socket-client";
 import { expireSession } from "@/stores/session";
 import { FakeSocket } from "../support/fake-socket";
 
-vi.mock("@/stores/session", () => ({ expireSession: vi.fn(), onSignOut: vi.fn(), useSessionStore: { subscribe: vi.fn() } }));
+vi.mock("@/stores/session", () => ({
+  expireSession: vi.fn(),
+  onSignOut: vi.fn(),
+  useSessionStore: { subscribe: vi.fn() },
+}));
 vi.mock("@/lib/server-url", () => ({ serverUrl: () => "https://courier.test" }));
 vi.mock("@/lib/connectivity", () => ({ checkServer: vi.fn() }));
 

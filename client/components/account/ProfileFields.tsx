@@ -17,11 +17,17 @@ const VEHICLE_OPTIONS = VEHICLES.map((value) => ({ value, label: VEHICLE_WORDS[v
 /** Says which town the name is taken for, since the currency, the time zone and the phone's country follow from it. */
 function BaseCityField({ control }: { control: Control<ProfileValues> }): ReactElement {
   const typed = useDebounced(useWatch({ control, name: "base_city" }).trim());
-  const { data: town } = useQuery({ queryKey: ["town", typed], queryFn: () => resolvePlace(typed), enabled: typed !== "" });
+  const { data: town } = useQuery({
+    queryKey: ["town", typed],
+    queryFn: () => resolvePlace(typed),
+    enabled: typed !== "",
+  });
   const hint = town
     ? `${placeName(town)}. Not that one? Add the region or country.`
     : "The town that you work from.";
-  return <FormField control={control} name="base_city" label="Base city" hint={hint} autoCapitalize="words" />;
+  return (
+    <FormField control={control} name="base_city" label="Base city" hint={hint} autoCapitalize="words" />
+  );
 }
 
 export function ProfileFields({

@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { JobRow } from "@shared/contract/metrics";
 import type { PeriodChoice } from "@shared/rules/periods";
 import { MINUTE } from "@shared/rules/time";
 import {

@@ -48,7 +48,9 @@ function Run({ saved }: { saved: RequestDetail }): ReactElement {
       <ErrorNotice error={job.error} />
       {!onTheRoad && <QueueNotices job={job} />}
       {active && !justCollected && stop}
-      {collecting && access === "denied" && <LocationDenied consequence="You will need it to start the trip." />}
+      {collecting && access === "denied" && (
+        <LocationDenied consequence="You will need it to start the trip." />
+      )}
       {active ? <NextStep job={job} /> : <JobOutcome job={job} />}
       {justCollected && stop}
       {request.status === "in_transit" && <SharingStatus />}

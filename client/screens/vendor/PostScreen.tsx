@@ -27,13 +27,16 @@ export function PostScreen(): ReactElement {
     if (from === "blank") startDraft();
     else startDraft(formToRepeat(from, serverNow(), currency), STEP.review);
   };
-  const offer = (from: DeliveryRequest): void => (hasContent(useDraft.getState().form) ? setSuccessor(from) : start(from));
+  const offer = (from: DeliveryRequest): void =>
+    hasContent(useDraft.getState().form) ? setSuccessor(from) : start(from);
 
   const repeat = useEffectEvent((id: string) => {
     queryClient
       .ensureQueryData({ ...requestQuery(id), networkMode: "always" })
       .then((request) => isDetail(request) && offer(request))
-      .catch(({ message }: Error) => toast.show("That request could not be loaded", { body: message, tone: "danger" }))
+      .catch(({ message }: Error) =>
+        toast.show("That request could not be loaded", { body: message, tone: "danger" }),
+      )
       .finally(() => navigation.setParams({ again: undefined }));
   });
   const isRead = edition > 0;
@@ -46,8 +49,14 @@ export function PostScreen(): ReactElement {
       <HeaderOptions
         right={
           <Row gap="none">
-            {started && <IconButton icon="trash-2" label="Discard the draft" onPress={() => setSuccessor("blank")} />}
-            <IconButton icon="upload" label="Import from a spreadsheet" onPress={() => navigation.navigate("Import")} />
+            {started && (
+              <IconButton icon="trash-2" label="Discard the draft" onPress={() => setSuccessor("blank")} />
+            )}
+            <IconButton
+              icon="upload"
+              label="Import from a spreadsheet"
+              onPress={() => navigation.navigate("Import")}
+            />
           </Row>
         }
       />

@@ -16,7 +16,12 @@ export function RequestsScreen(): ReactElement {
   const { business_name } = useProfile();
   const [typed, setTyped] = useState("");
   const q = useDebounced(typed.trim());
-  const list = usePagedList(keys.lists, routes.listRequests, { query: { q: q || undefined } }, { keepPrevious: true });
+  const list = usePagedList(
+    keys.lists,
+    routes.listRequests,
+    { query: { q: q || undefined } },
+    { keepPrevious: true },
+  );
   const lastClosed = useClock((now) => lastClose(list.items, now));
   const rows = groupRequests(list.items, lastClosed, q ? undefined : list.first?.counts);
 
@@ -56,7 +61,11 @@ export function RequestsScreen(): ReactElement {
       }
       empty={
         q ? (
-          <EmptyState icon="search" title="No request matches" hint="Try a reference, a street, a town or a recipient's name." />
+          <EmptyState
+            icon="search"
+            title="No request matches"
+            hint="Try a reference, a street, a town or a recipient's name."
+          />
         ) : (
           <EmptyState
             icon="package"

@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from "node:timers";
 import type pg from "pg";
 
 const EVERY_MS = 30_000;

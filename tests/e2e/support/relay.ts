@@ -1,8 +1,6 @@
 import { once } from "node:events";
 import { connect, createServer, type AddressInfo, type Socket } from "node:net";
 
-export type Relay = Awaited<ReturnType<typeof startRelay>>;
-
 /** One user's line to the server, which a test can cut. Playwright's own offline mode only stalls an open WebSocket. */
 export async function startRelay(serverUrl: string) {
   const { hostname, port } = new URL(serverUrl);

@@ -1,4 +1,12 @@
-import { act, cleanupAsync, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  cleanupAsync,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 import { Linking } from "react-native";
 import "@/index";
 import { App } from "@/App";
