@@ -57,7 +57,7 @@ function searchTextOf(reference: string, terms: Terms): string {
 }
 
 /** The rule that needs the gazetteer: a pin on a town's centre will not do if the text says no more either. */
-export function placeProblems(geocoder: Geocoder, request: RequestFields): Problems {
+function placeProblems(geocoder: Geocoder, request: RequestFields): Problems {
   const vague = ENDS.filter(
     (end) =>
       request[`${end}_precision`] === "city" &&

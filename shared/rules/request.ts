@@ -11,7 +11,6 @@ export type Size = (typeof SIZES)[number];
 
 /** "city" means that the pin is the middle of the town, not the door. */
 export const PRECISIONS = ["exact", "city"] as const;
-export type Precision = (typeof PRECISIONS)[number];
 
 export const ADDRESS_NOT_FOUND = "Address not found";
 export const NEEDS_STREET_OR_PIN = "That is only a town. Add the street, or put the pin on the door.";

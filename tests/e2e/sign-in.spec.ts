@@ -90,6 +90,7 @@ test("a link followed while signed out opens after sign-in, and survives reload 
 test("an address of the other role, or of no screen, leads home", async ({ server, open }) => {
   const page = await open(await server.vendor(), "/operator/jobs");
   await expect(page).toHaveURL("/vendor/requests");
+  expect((await page.request.get("/vendor/no/such/screen", { maxRedirects: 0 })).status()).toBe(200);
   await page.goto("/vendor/no/such/screen");
   await expect(page).toHaveURL("/vendor/requests");
 });

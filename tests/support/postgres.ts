@@ -25,8 +25,6 @@ function owner() {
   return { uid: id("-u"), gid: id("-g") };
 }
 
-export type Cluster = Awaited<ReturnType<typeof startCluster>>;
-
 /** A throwaway PostgreSQL on a free local port. `settings` are such as "fsync=off". */
 export async function startCluster(settings: string[] = []) {
   const programs = findPostgres();

@@ -50,8 +50,6 @@ export function spawnCourier(
 export const runCourier = (args: string[], environment?: Environment) =>
   spawnCourier(args, environment).ended;
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** `courier serve` on a free port and the real clock. Give DATABASE_URL or DATA_DIR. */
 export async function startServerProcess(environment: Environment, flags: string[] = []) {
   const server = spawnCourier(["serve", ...flags], environment);

@@ -41,7 +41,7 @@ export function webApp(directory: string): RequestHandler {
     },
   });
   return (request, response, next) => {
-    if (APP_PATH.test(request.url)) request.url = "/";
+    if (APP_PATH.test(request.url)) request.url = "/index.html";
     void serve(request, response, next);
   };
 }

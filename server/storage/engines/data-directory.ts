@@ -4,7 +4,7 @@ import { tryLock } from "fs-native-extensions";
 import { HostError, reasonOf } from "../../host-error";
 import { POSTGRES_VERSION } from "./empty-cluster";
 
-export class DirectoryInUse extends HostError {}
+class DirectoryInUse extends HostError {}
 
 export interface DataDirectory {
   cluster: string;
