@@ -94,3 +94,17 @@ test("sharing stops at sign-out, and when the server has ended the session", asy
   expect(device.runningTasks.size).toBe(0);
   expect((await app.pingQueue.read()).unsent).toMatchObject([northOfLeeds(1)]);
 });
+
+test("with no screen, sharing stops once the last job has been ended on another device", async () => {
+  const { operator, request: first } = await server.job("in_transit");
+  const { request: second } = await server.job("picked_up", { operator });
+  await startSharing(operator);
+  app = coldStart();
+  await server.move(operator, first, { step: "failed", reason: "Nobody in" });
+  await deliverFixes(fixAt(northOfLeeds(1)));
+  expect(device.runningTasks.size).toBe(1);
+
+  await server.move(operator, second, { step: "failed", reason: "Nobody in" });
+  await deliverFixes(fixAt(northOfLeeds(2), Date.now() + SECOND));
+  expect(device.runningTasks.size).toBe(0);
+});
