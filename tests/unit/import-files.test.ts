@@ -227,6 +227,8 @@ describe("a cell", () => {
       /^Address not found$/,
     ],
     [{ pickup_from: "2031-02-01 09:00" }, "pickup_from", /15 minutes from now/],
+    [{ pickup_from: "2031-03-30 01:30" }, "pickup_from", /clocks go forward/],
+    [{ pickup_from: "2031-06-31 09:00" }, "pickup_from", /not a date and time/],
     [{ deliver_by: "soon" }, "deliver_by", /not a date and time/],
   ])("%j is a fault at its field alone", async (changes, field, message) => {
     const { request, errors } = await rowWith(changes);

@@ -2,7 +2,7 @@ import type { DateOrder } from "@shared/rules/import";
 import type { Reading } from "@shared/rules/problems";
 import { foldText } from "@shared/rules/text";
 import { DAY, HOUR, iso, MINUTE } from "@shared/rules/time";
-import { instantsShowing } from "@shared/rules/wall-time";
+import { instantsShowing, zoneOffset } from "@shared/rules/wall-time";
 import { LONGEST_VALUE } from "./cells";
 
 /** What a cell says of a moment. Either half may be missing. */
@@ -55,6 +55,8 @@ const CLOCKS = [
   /(?<=\d,? (?:at )?)(\d\d?)\.(\d\d)(?: uhr)?$/,
 ];
 const FILLER = /^(t|at|of|the|by|on|um|uhr|h|hrs|de|del|a|le|st|nd|rd|th|er)$/;
+/** What every date cell of a workbook arrives as, and so worth reading directly. */
+const ISO = /^(\d{4}-\d\d-\d\d)[T ]((?:[01]\d|2[0-3]):[0-5]\d)$/;
 /** Spreadsheets count days from 30 December 1899. */
 const SERIAL = /^\d{5}([.,]\d+)?$/;
 const SERIAL_OF_1970 = 25_569;
@@ -66,12 +68,14 @@ const tidy = (text: string): string =>
     .replace(/\b(12 )?(noon|midday)\b/, "12:00")
     .replace(/[年月日년월일]/g, " ");
 
+function isRealDay(text: string): boolean {
+  const date = Date.parse(text);
+  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(date) && iso(date).startsWith(text);
+}
+
 function dayText(year: number, month: number, day: number): string | undefined {
   const text = `${year < 100 ? 2000 + year : year}-${two(month)}-${two(day)}`;
-  const date = Date.parse(text);
-  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(date) && iso(date).startsWith(text)
-    ? text
-    : undefined;
+  return isRealDay(text) ? text : undefined;
 }
 
 function readDay(tokens: string[], order: DateOrder, today: string): string | undefined {
@@ -111,6 +115,8 @@ export function readWritten(typed: string, order: DateOrder, today: string): Wri
     const moment = iso(Math.round((days * DAY) / MINUTE) * MINUTE);
     return { day: moment.slice(0, 10), ...(!Number.isInteger(days) && { time: moment.slice(11, 16) }) };
   }
+  const [, isoDay = "", isoTime] = ISO.exec(typed) ?? [];
+  if (isoTime) return isRealDay(isoDay) ? { day: isoDay, time: isoTime } : null;
   const tidied = tidy(typed);
   if (STRETCH.test(tidied)) return null;
   const zone = ZONE.exec(tidied);
@@ -126,6 +132,12 @@ export function readWritten(typed: string, order: DateOrder, today: string): Wri
   const [, sign, hours = 0, minutes = 0] = zone ?? [];
   const offset = (sign === "-" ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
   return { ...(day && { day }), ...(time && { time }), ...(zone && { offset }) };
+}
+
+/** The zone's offset all through a day, unless its clocks change around then. */
+export function steadyOffset(day: string, zone: string): number | undefined {
+  const before = zoneOffset(Date.parse(day) - DAY, zone);
+  return before === zoneOffset(Date.parse(day) + 2 * DAY, zone) ? before : undefined;
 }
 
 export function toInstant({ day, time, offset }: Written, zone: string): Reading<string> {

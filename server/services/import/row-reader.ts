@@ -19,7 +19,7 @@ import {
   readSize,
   readWeight,
 } from "./cells";
-import { readWritten, toInstant, type Written } from "./dates";
+import { readWritten, steadyOffset, toInstant, type Written } from "./dates";
 import type { Table, TableRow, Values } from "./table";
 import { EXAMPLE_DESCRIPTION } from "./template";
 
@@ -90,7 +90,7 @@ function hasPickup(values: Values): boolean {
 export class RowReader {
   private readonly placeOf: (address: string) => Place | null;
   private readonly writtenOf: (text: string) => Written | null;
-  private readonly instantOf: (written: string) => Reading<string>;
+  private readonly offsetOn: (day: string) => number | undefined;
 
   constructor(
     private readonly geocoder: Geocoder,
@@ -106,7 +106,7 @@ export class RowReader {
       }),
     );
     this.writtenOf = cached((text) => readWritten(text, conventions.dateOrder, today));
-    this.instantOf = cached((written) => toInstant(JSON.parse(written), vendor.time_zone));
+    this.offsetOn = cached((day) => steadyOffset(day, vendor.time_zone));
   }
 
   read({ line, values: inFile, overflows }: TableRow, fixes?: Cells): ImportRow {
@@ -224,6 +224,11 @@ export class RowReader {
     });
   }
 
+  private instantOf(written: Written): Reading<string> {
+    const offset = written.offset ?? (written.day ? this.offsetOn(written.day) : undefined);
+    return toInstant({ ...written, offset }, this.vendor.time_zone);
+  }
+
   /** A time with no day is on the day of the row's other time. What is still missing comes from the default. */
   private readTimes(draft: Draft): void {
     const written = (cell: Cell | undefined): Written | null => (cell ? this.writtenOf(String(cell)) : null);
@@ -235,8 +240,7 @@ export class RowReader {
     for (const field of ["pickup_from", "deliver_by", "bidding_closes_at"] as const) {
       draft.fields[field] = take(draft, field, (cell): Reading<string> => {
         const own = written(cell);
-        if (own)
-          return this.instantOf(JSON.stringify({ ...(!own.time && written(defaults[field])), day, ...own }));
+        if (own) return this.instantOf({ ...(!own.time && written(defaults[field])), day, ...own });
         const order = this.conventions.dateOrder === "day_first" ? "17/03/2031" : "03/17/2031";
         return { problem: `${quoted(cell)} is not a date and time. Write it like ${order} 14:00.` };
       });
