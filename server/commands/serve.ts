@@ -7,6 +7,7 @@ import { startDemo } from "../demo";
 import { HostError, reasonOf } from "../host-error";
 import { describeFault } from "../routes/http/observe";
 import type { Settings } from "../settings";
+import { hangUpOnSilence } from "../storage/engines/postgres";
 import { openDatabase, type DatabaseSource } from "../storage/open";
 import { listenForTasks } from "./control";
 import { runTask } from "./tasks";
@@ -29,12 +30,17 @@ async function listen(server: Server, { PORT, HOST }: Settings): Promise<string>
 /** Runs until SIGTERM or Ctrl+C, then lets running calls finish. */
 export async function serve(settings: Settings, source: DatabaseSource, withDemo: boolean): Promise<void> {
   const stopping = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
-  const logger = pino({ level: settings.LOG_LEVEL });
+  // A line that a full disk refuses is dropped. Pino's own stream would end the process, or hang its exit.
+  const logger = pino(
+    { level: settings.LOG_LEVEL },
+    process.stdout.on("error", () => {}),
+  );
   const closers: (() => Promise<unknown>)[] = [];
   let address = "";
   try {
     const database = await openDatabase(source);
     closers.push(() => database.engine.close());
+    hangUpOnSilence(database.engine);
     const app = await createApp({
       database,
       clock: Date.now,
