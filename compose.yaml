@@ -11,6 +11,8 @@ services:
       PUBLIC_URL: https://${DOMAIN:?Set DOMAIN in .env}
       TRUST_PROXY: "1"
       MAP_TILE_URL: ${MAP_TILE_URL:-}
+      RATE_LIMIT_FACTOR: ${RATE_LIMIT_FACTOR:-}
+      LOG_LEVEL: ${LOG_LEVEL:-}
     depends_on:
       db:
         condition: service_healthy

@@ -7,6 +7,7 @@ import { startFanOut } from "./realtime/fan-out";
 import { startHub } from "./realtime/hub";
 import { notFound } from "./refusal";
 import { ROUTE_MODULES } from "./routes";
+import { drainer } from "./routes/http/drain";
 import { answerErrors, describeFault, observe } from "./routes/http/observe";
 import { createRegistry } from "./routes/http/registry";
 import { securityHeaders, webApp } from "./routes/http/web-app";
@@ -42,6 +43,7 @@ export async function createApp({ database, clock, logger, settings }: AppParts)
   const { publicUrl, trustProxy = false, rateLimitFactor, mapTileUrl = null } = settings;
   const app = express();
   const server = createServer(app);
+  const drain = drainer(server);
   const context: Context = {
     database,
     clock,
@@ -68,12 +70,9 @@ export async function createApp({ database, clock, logger, settings }: AppParts)
   );
 
   async function close(): Promise<void> {
-    const drained = new Promise((resolve) => server.close(resolve));
-    // A connection that was busy at that moment would otherwise be kept alive for its next call.
-    const idling = setInterval(() => server.closeIdleConnections(), 50);
+    const drained = drain();
     hub.close();
     await Promise.all([drained, stopSchedule()]);
-    clearInterval(idling);
     await fanOut.close();
   }
 

@@ -8,7 +8,7 @@ import type { Context } from "../services/context";
 import { findAccount } from "../storage/accounts";
 import { dump } from "../storage/backup/dump";
 import { checkLogs } from "../storage/log-check";
-import { openDatabase, type DatabaseSource } from "../storage/open";
+import { openExisting, type DatabaseSource } from "../storage/open";
 import { askServer } from "./control";
 import { counted } from "./terminal";
 
@@ -49,7 +49,7 @@ export async function runAnywhere(source: DatabaseSource, task: Task, progress: 
   const answer = "directory" in source ? await askServer(source.directory, task, progress) : undefined;
   if (answer) return answer;
 
-  const database = await openDatabase(source);
+  const database = await openExisting(source, { allowOlder: task.name === "backup" });
   // This process has no sockets, but the servers that share its PostgreSQL do.
   const fanOut = await startFanOut(database.engine, { deliver() {}, resync() {} });
   try {

@@ -21,19 +21,24 @@ export async function lockVersion(tx: Db): Promise<number> {
 }
 
 export async function schemaVersion(db: Db): Promise<number> {
+  const { rowCount } = await db.execute(sql`select where to_regclass('schema_versions') is not null`);
+  if (rowCount === 0) return 0;
   const { rows } = await db.execute<{ version: number | null }>(
     sql`select max(version) as version from schema_versions`,
   );
   return rows[0]?.version ?? 0;
 }
 
+export function refuseNewer(version: number): void {
+  if (version <= latestVersion()) return;
+  throw new HostError(
+    `The database is from a newer release (schema ${version}; this one knows ${latestVersion()}). Upgrade courier to open it.`,
+  );
+}
+
 export async function migrate(tx: Db, target = latestVersion()): Promise<void> {
   const current = await lockVersion(tx);
-  if (current > target) {
-    throw new HostError(
-      `The database is from a newer release (schema ${current}; this one knows ${target}). Upgrade courier to open it.`,
-    );
-  }
+  refuseNewer(current);
   for (const [index, statements] of migrations().slice(current, target).entries()) {
     for (const statement of statements) await tx.execute(sql.raw(statement));
     await tx.execute(sql`insert into schema_versions values (${current + index + 1})`);

@@ -1,10 +1,10 @@
-import { closeSync, existsSync, mkdirSync, openSync, readFileSync } from "node:fs";
+import { closeSync, existsSync, mkdirSync, openSync, readFileSync, statSync } from "node:fs";
 import { join, resolve } from "node:path";
 import { tryLock } from "fs-native-extensions";
 import { HostError, reasonOf } from "../../host-error";
 import { POSTGRES_VERSION } from "./empty-cluster";
 
-class DirectoryInUse extends HostError {}
+const clusterIn = (directory: string): string => resolve(directory, "postgres");
 
 export interface DataDirectory {
   cluster: string;
@@ -17,14 +17,22 @@ export function claimDirectory(directory: string): DataDirectory {
   const lock = openLock(path);
   try {
     if (!tryLock(lock))
-      throw new DirectoryInUse(`The data directory ${path} is in use by another courier process.`);
-    const cluster = join(path, "postgres");
+      throw new HostError(`The data directory ${path} is in use by another courier process.`);
+    const cluster = clusterIn(path);
     checkVersion(cluster);
     return { cluster, release: () => closeSync(lock) };
   } catch (error) {
     closeSync(lock);
     throw error;
   }
+}
+
+export function requireCluster(directory: string): void {
+  // Unlike existsSync, this throws where the directory is there but closed to this user.
+  if (statSync(clusterIn(directory), { throwIfNoEntry: false })) return;
+  throw new HostError(
+    `There is no database in ${directory}. Set DATA_DIR or DATABASE_URL as the server has it.`,
+  );
 }
 
 function openLock(path: string): number {
