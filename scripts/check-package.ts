@@ -15,7 +15,7 @@ const npm = (...args: string[]): unknown =>
 const listing = (folder: string): string[] =>
   readdirSync(folder, { recursive: true, encoding: "utf8" }).sort();
 
-async function useServer(url: string): Promise<void> {
+async function exercise(url: string): Promise<void> {
   const page = await (await fetch(`${url}/vendor/requests`)).text();
   const script = await fetch(url + /<script src="([^"]+)"/.exec(page)?.[1]);
   match(`${script.headers.get("content-type")}`, /javascript/);
@@ -44,7 +44,7 @@ async function checkIn(folder: string): Promise<void> {
     spawnCourier([command], { DATA_DIR: join(folder, "data") }, [join(folder, "bin/courier")]);
   const server = courier("serve");
   try {
-    await useServer(await server.listening());
+    await exercise(await server.listening());
     match((await courier("verify").ended).stdout, /every log is sound/);
   } finally {
     await server.stop();

@@ -10,7 +10,7 @@ const server = await serverForFile();
 const vendor = await server.vendor();
 const OVER_LIMIT = 1008;
 
-async function post(path: string, body: string | Buffer, headers = {}) {
+async function post(path: string, body: string | Uint8Array<ArrayBuffer>, headers = {}) {
   const answer = await fetch(server.url + path, {
     method: "POST",
     body,
@@ -27,7 +27,7 @@ describe("a body", () => {
     expect((await post("/requests", request.padEnd(256 * 1024))).status).toBe(201);
     const over = request.padEnd(256 * 1024 + 1);
     expect(await post("/requests", over)).toEqual(refused(413, "256 kB"));
-    expect(await post("/requests", gzipSync(over), { "content-encoding": "gzip" })).toEqual(
+    expect(await post("/requests", new Uint8Array(gzipSync(over)), { "content-encoding": "gzip" })).toEqual(
       refused(413, "256 kB"),
     );
     const batch = `{"requests":[${request}]}`;
