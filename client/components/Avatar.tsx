@@ -2,15 +2,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius, type Tone } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { initials } from "@/domain/format";
 import { Text } from "./Text";
-
-const initials = (name: string): string =>
-  name
-    .trim()
-    .split(/\s+/, 2)
-    .map(([first]) => first)
-    .join("")
-    .toUpperCase();
 
 export function Avatar({
   name,

@@ -16,7 +16,7 @@ export function HeaderOptions({ title, right }: { title?: string; right?: ReactN
 /** The heading of a role's first tab, whose header holds only the wordmark. */
 export function HomeHeading({ title, role }: { title: string; role: "Vendor" | "Operator" }): ReactElement {
   return (
-    <Row between>
+    <Row between wrap>
       <Text variant="title" numberOfLines={2}>
         {title}
       </Text>

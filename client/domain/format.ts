@@ -97,3 +97,9 @@ export function joinParts(parts: readonly (string | false | null | undefined)[],
     .map((part) => (RIGHT_TO_LEFT.test(part) ? `\u200e\u2068${part}\u2069` : part))
     .join(between);
 }
+
+/** Of the first two words, passing over any such as "&" that holds no letter or digit. */
+export function initials(name: string): string {
+  const firsts = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return firsts.slice(0, 2).join("").toUpperCase();
+}

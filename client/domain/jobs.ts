@@ -75,7 +75,7 @@ export function codeInQr(
 
 /** The status alone would claim more than the server has agreed to. */
 export function pillOf(job: Job): Look | undefined {
-  if (refusedMove(job)?.refusal?.late) return { label: "Needs you", tone: "danger" };
+  if (refusedMove(job)) return { label: "Needs you", tone: "danger" };
   return job.pending.some(({ state }) => state === "waiting")
     ? { label: "Waiting", tone: "warning" }
     : undefined;

@@ -52,7 +52,7 @@ async function tidy(listed: string[]): Promise<void> {
 }
 
 /** Runs an Operator's queues and location sharing, whatever screen is open. */
-export function useOperatorQueues(onLateRefusal: (move: QueuedMove, reference?: string) => void): void {
+export function useOperatorQueues(onRefusal: (move: QueuedMove, reference?: string) => void): void {
   const { query, jobs } = useJobs();
   const access = useLocationAccess();
   const known = query.data !== undefined && access !== null;
@@ -77,14 +77,14 @@ export function useOperatorQueues(onLateRefusal: (move: QueuedMove, reference?: 
 
   const report = useEffectEvent((move: QueuedMove) => {
     const view = queryClient.getQueryData<RequestView>(keys.detail(move.request_id));
-    onLateRefusal(move, view && isDetail(view) ? view.reference : undefined);
+    onRefusal(move, view && isDetail(view) ? view.reference : undefined);
   });
   useEffect(
     () =>
       useMoveQueue.subscribe(({ moves }, before) => {
         const wasWaiting = ({ key }: QueuedMove): boolean =>
           before.moves.some((move) => move.key === key && move.state === "waiting");
-        for (const move of moves) if (move.refusal?.late && wasWaiting(move)) report(move);
+        for (const move of moves) if (move.refusal && wasWaiting(move)) report(move);
       }),
     [],
   );

@@ -50,7 +50,7 @@ async function anonymise(work: Work, viewer: Viewer): Promise<boolean> {
   if (profile?.active_jobs || touched.some(({ status }) => isActive(status))) {
     throw new Refusal(
       "has_active_jobs",
-      "You have a job under way. Finish or cancel it, then delete your account.",
+      "You have a job under way. You can delete your account once it has ended.",
     );
   }
 

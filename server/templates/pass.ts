@@ -32,12 +32,12 @@ const STYLE = `
 const WORDS = {
   pickup: {
     title: "A courier is coming to collect",
-    due: "from",
+    due: "ready from",
     advice: "Show this only as you hand the parcel over.",
   },
   delivery: {
     title: "A parcel is on its way",
-    due: "by",
+    due: "due by",
     advice: "Show this only once the parcel is in your hands.",
   },
 };

@@ -19,14 +19,16 @@ export const email = z
 /** bcrypt ignores whatever follows its 72nd byte. */
 const PASSWORD_BYTES = 72;
 
-export const password = z
-  .string({ error: "Enter your password." })
-  .min(1, "Enter your password.")
-  .refine((value) => new TextEncoder().encode(value).length <= PASSWORD_BYTES, {
-    error: `A password can be at most ${PASSWORD_BYTES} bytes long: fewer characters outside English.`,
-  });
+const passwordOf = (shortest: number, error: string): z.ZodString =>
+  z
+    .string({ error })
+    .min(shortest, error)
+    .refine((value) => new TextEncoder().encode(value).length <= PASSWORD_BYTES, {
+      error: `A password can be at most ${PASSWORD_BYTES} bytes long: fewer characters outside English.`,
+    });
 
-export const newPassword = password.min(8, "Use at least 8 characters.");
+export const password = passwordOf(1, "Enter your password.");
+export const newPassword = passwordOf(8, "Use at least 8 characters.");
 
 /** Region names only: PostgreSQL and Intl read an offset such as "+02:00" with opposite signs. */
 function isTimeZone(name: string): boolean {

@@ -171,6 +171,7 @@ test("each refusal of a bid has its own message, and what was typed stays", asyn
   await button(page, "Place bid").click();
   await expect(refusal).toContainText("You have 5 active jobs");
   await expect(field(page, "Amount")).toHaveValue("20");
+  await expect(page.getByText("You are at capacity.")).toBeVisible();
   await screenshot(page, "bid-refused");
 
   await server.drive(operator, jobs[0]!.request, "delivered");

@@ -1,6 +1,13 @@
 import { expect, test } from "vitest";
 import { DAY, HOUR, MINUTE } from "@shared/rules/time";
-import { formatDay, formatDistance, formatDuration, formatMoney, formatTime } from "@/domain/format";
+import {
+  formatDay,
+  formatDistance,
+  formatDuration,
+  formatMoney,
+  formatTime,
+  initials,
+} from "@/domain/format";
 import { readServerAddress } from "@/domain/server-address";
 
 const MONDAY_NIGHT = Date.parse("2031-03-17T23:30:00Z");
@@ -49,4 +56,8 @@ test("only a development build takes a plain HTTP server", () => {
 
 test.each(["", "two words", "ftp://example.com", "sam@example.com"])("%j is no server address", (typed) => {
   expect(readServerAddress(typed, { allowHttp: true }).problem).toMatch(/Enter an address/);
+});
+
+test("initials pass over punctuation", () => {
+  expect(["Marks & Spencer", " (émile) vans ltd", "Zoom"].map(initials)).toEqual(["MS", "ÉV", "Z"]);
 });

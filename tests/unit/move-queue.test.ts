@@ -5,7 +5,7 @@ import { qrText } from "@shared/rules/handover";
 import { STEPS, type Step } from "@shared/rules/lifecycle";
 import { iso, MINUTE } from "@shared/rules/time";
 import { countdown, digitsIn, triesLeft } from "@/domain/handover";
-import { codeInQr, nextStep } from "@/domain/jobs";
+import { codeInQr, nextStep, pillOf } from "@/domain/jobs";
 import {
   amend,
   enqueue,
@@ -168,4 +168,10 @@ describe("code entry", () => {
       problem: "That is not a Courier handover QR.",
     });
   });
+});
+
+test("a refusal marks its job however soon it comes, since the Operator may have left the screen", () => {
+  const queue = queueOf(move("picked_up", 0, { code: "0000" }));
+  const { moves } = refuse(queue, queue.moves[0]!, WRONG, NOON + MINUTE);
+  expect(pillOf({ request: AWARDED, pending: moves })?.label).toBe("Needs you");
 });

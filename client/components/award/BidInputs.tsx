@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import type { RequestDetail } from "@shared/contract/views";
+import { LIMITS } from "@shared/rules/limits";
 import { FormField, Notice } from "@/components";
 import { DateTimeField } from "@/components/DateTimeField";
 import { MoneyField } from "@/components/MoneyField";
@@ -8,9 +9,11 @@ import { straysFrom } from "@/domain/bid-marks";
 import { readMoney } from "@/domain/typed-numbers";
 import type { BidForm } from "@/hooks/useBidForm";
 import { useFormat } from "@/hooks/useFormat";
+import { useActiveRequests } from "@/hooks/useJobs";
 
 export function BidInputs({ request, bidding }: { request: RequestDetail; bidding: BidForm }): ReactElement {
   const format = useFormat();
+  const { data: jobs = [] } = useActiveRequests();
   const { control } = bidding.form;
   const { currency, budget } = request;
   const [typed, delivery_eta] = useWatch({ control, name: ["amount", "delivery_eta"] });
@@ -36,6 +39,11 @@ export function BidInputs({ request, bidding }: { request: RequestDetail; biddin
 
   return (
     <>
+      {jobs.length >= LIMITS.activeJobs && (
+        <Notice tone="warning" title="You are at capacity.">
+          You can bid again once one of your jobs has ended.
+        </Notice>
+      )}
       <Controller
         control={control}
         name="amount"

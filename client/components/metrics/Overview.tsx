@@ -19,7 +19,7 @@ const FIRST_STEPS = {
   },
   operator: {
     hint: "Bid on a request, and your win rate and earnings will build up here.",
-    title: "Open the marketplace",
+    title: "Open the Marketplace",
     tab: "Marketplace",
   },
 } as const;

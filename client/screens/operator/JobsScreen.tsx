@@ -17,7 +17,7 @@ function NextUp({ job }: { job: Job }): ReactElement {
   const refusal = refusedMove(job)?.refusal;
   const collecting = request.status === "awarded";
 
-  if (refusal?.late || !nextStep(request)) {
+  if (refusal || !nextStep(request)) {
     return (
       <Text variant="small" color={refusal ? "danger" : "muted"}>
         {refusal
