@@ -56,7 +56,7 @@ test("a Vendor signs up, posts, accepts a bid, follows the parcel and rates the 
   // The courier knows only what the Vendor's screen shows.
   const [pickup_code, delivery_code] = screen
     .getAllByLabelText(/^\d \d \d \d$/)
-    .map(({ props }) => props["aria-label"].replaceAll(" ", ""));
+    .map(({ props }) => props.children);
   await server.drive(operator, { ...(await server.detail(operator, listing!)), pickup_code }, "in_transit");
   await tap("Track");
   await see(/without a Google Maps key/);
