@@ -2,7 +2,7 @@ import type { KnownPlace } from "@shared/contract/posting";
 import type { DeliveryRequest } from "@shared/contract/views";
 import { ENDS, metresBetween, pinOf, type End } from "@shared/rules/distance";
 import { readNumber } from "@shared/rules/numbers";
-import { readPhone } from "@shared/rules/phone";
+import { formatPhone, readPhone } from "@shared/rules/phone";
 import { readPin } from "@shared/rules/pin";
 import { hasProblems, type Checked, type Problems, type Reading } from "@shared/rules/problems";
 import {
@@ -167,7 +167,7 @@ export function formToEdit(request: DeliveryRequest): RequestForm {
     dropoff_address: request.dropoff_address,
     dropoff_pin: knownPin(placeOf(request, "dropoff")),
     recipient_name: request.recipient_name,
-    recipient_phone: request.recipient_phone ?? "",
+    recipient_phone: formatPhone(request.recipient_phone),
     size: request.size,
     description: request.description,
     weight_kg: String(request.weight_kg ?? "").replace(".", DECIMAL_MARK),

@@ -4,7 +4,7 @@ import { z } from "zod";
 import { routes } from "@shared/contract";
 import type { Profile } from "@shared/contract/account";
 import type { Role } from "@shared/rules/lifecycle";
-import { readPhone } from "@shared/rules/phone";
+import { formatPhone, readPhone } from "@shared/rules/phone";
 import { profileFields, profileProblems } from "@shared/rules/profile";
 import { api, ApiError } from "@/lib/api";
 import { showRefusal } from "@/lib/form-errors";
@@ -34,7 +34,7 @@ interface ProfileForm {
 export function useProfileForm(role: Role, existing?: Profile, onSaved?: () => void): ProfileForm {
   const form = useForm<ProfileValues>({
     resolver: zodResolver(typedProfile),
-    defaultValues: existing ?? { ...BLANK, role },
+    defaultValues: existing ? { ...existing, phone: formatPhone(existing.phone) } : { ...BLANK, role },
   });
 
   const save = async (values: ProfileValues): Promise<void> => {

@@ -15,3 +15,9 @@ export function readPhone(typed: string, country: string): Reading<string> {
     ? { value: phone.number }
     : { problem: "That is not a whole phone number. For another country, start with + and its code." };
 }
+
+/** "+44 1632 960001", which reads back the same in any country. Empty for no phone. */
+export function formatPhone(phone: string | null | undefined): string {
+  if (!phone) return "";
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}

@@ -49,7 +49,7 @@ test("a Vendor previews a file, fixes one row, leaves one out, and is warned the
   await screenshot(page, "import-fix");
   await field(page, "Recipient phone").fill("01632 960002");
   await button(page, "Save row").click();
-  await expect(line(page, 3)).toContainText("+441632960002");
+  await expect(line(page, 3)).toContainText("+44 1632 960002");
   await button(page, "Leave out line 4").click();
   await post(page, "Post 2 requests");
 

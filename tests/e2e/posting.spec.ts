@@ -156,7 +156,7 @@ test("on a desktop the keyboard alone posts to an earlier recipient", async ({ s
   await keyboard.press("ArrowDown");
   await look(page, "post-suggestions");
   await keyboard.press("Enter");
-  await expect(field(page, "Recipient's phone")).toHaveValue("+441632960001");
+  await expect(field(page, "Recipient's phone")).toHaveValue("+44 1632 960001");
   for (const reached of [combobox(page, "Recipient's name"), field(page, "Recipient's phone")]) {
     await keyboard.press("Enter");
     await expect(reached).toBeFocused();

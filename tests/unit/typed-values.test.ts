@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { decimalsProblem, readAmount } from "@shared/rules/money";
-import { readPhone } from "@shared/rules/phone";
+import { formatPhone, readPhone } from "@shared/rules/phone";
 
 describe("an amount", () => {
   test.each([
@@ -55,4 +55,13 @@ test.each([
   ["12", undefined],
 ])("the phone %j, typed in Britain, is %s", (typed, e164) => {
   expect(readPhone(typed, "GB").value).toBe(e164);
+});
+
+test.each([
+  ["+441632960001", "+44 1632 960001"],
+  ["+12025550143", "+1 202 555 0143"],
+  ["+390236618300", "+39 02 3661 8300"],
+])("the phone %s is shown as %s, and reads back the same abroad", (e164, shown) => {
+  expect(formatPhone(e164)).toBe(shown);
+  expect(readPhone(shown, "JP").value).toBe(e164);
 });

@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import type { RequestDetail } from "@shared/contract/views";
 import { pinOf, type End } from "@shared/rules/distance";
 import { isOverdue } from "@shared/rules/lifecycle";
+import { formatPhone } from "@shared/rules/phone";
 import { Button, Card, Pill, Row, Stack, Text } from "@/components";
-import { joinParts } from "@/domain/format";
+import { joinParts, unbroken } from "@/domain/format";
 import { useClock } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
 import { callPhone, openDirections } from "@/platform/other-apps";
@@ -43,7 +44,7 @@ export function StopCard({ request, end }: { request: RequestDetail; end: End })
           {address}
         </Text>
         <Text variant="small" color="muted">
-          {joinParts([name, phone])}
+          {joinParts([name, unbroken(formatPhone(phone))])}
         </Text>
         {approximate && (
           <Text variant="small" color="warning">

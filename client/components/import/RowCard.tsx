@@ -2,29 +2,28 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { ImportRow } from "@shared/contract/imports";
 import { ENDS, routeMetres } from "@shared/rules/distance";
+import { formatPhone } from "@shared/rules/phone";
 import { Button, Card, Icon, Notice, Pill, Row, Stack, Text, type IconName } from "@/components";
 import { useProfile } from "@/contexts/SessionContext";
-import { formatDate, formatDistance, formatMoney, formatTime } from "@/domain/format";
+import { formatDate, formatDistance, formatMoney, formatTime, joinParts, unbroken } from "@/domain/format";
 import { faultsOf, ROW_LOOK, type RowState } from "@/domain/import-rows";
 import { SIZE_WORDS } from "@/domain/status";
 
 type Fact = [icon: IconName, text: string];
 
-const join = (parts: unknown[], between = " · "): string => parts.filter(Boolean).join(between);
-
 /** The row as it would be posted, or as it is written while it cannot be. */
 function factsOf({ request, cells, centres }: ImportRow, zone: string, currency: string): Fact[] {
-  const { recipient_name, recipient_phone } = request ?? cells;
+  const phone = request ? unbroken(formatPhone(request.recipient_phone)) : cells.recipient_phone;
   const [from, to] = ENDS.map((end) =>
-    join(
+    joinParts(
       [(request ?? cells)[`${end}_address`], centres[end] && `(pin on the centre of ${centres[end]})`],
       " ",
     ),
   );
   const facts: Fact[] = [
     ["circle", from ?? ""],
-    ["map-pin", join([to, request && formatDistance(routeMetres(request))])],
-    ["user", join([recipient_name, recipient_phone])],
+    ["map-pin", joinParts([to, request && formatDistance(routeMetres(request))])],
+    ["user", joinParts([(request ?? cells).recipient_name, phone])],
   ];
   if (!request) return facts;
 
@@ -32,11 +31,14 @@ function factsOf({ request, cells, centres }: ImportRow, zone: string, currency:
   const { pickup_from, deliver_by, bidding_closes_at: closes, size, weight_kg, budget } = request;
   const isSameDay = formatDate(pickup_from, zone) === formatDate(deliver_by, zone);
   const window = `${spelled(pickup_from)} to ${isSameDay ? formatTime(deliver_by, zone) : spelled(deliver_by)}`;
-  const weight = weight_kg && `${weight_kg.toLocaleString()} kg`;
+  const weight = weight_kg ? `${weight_kg.toLocaleString()} kg` : null;
   return [
     ...facts,
-    ["clock", join([window, closes && `bids until ${spelled(closes)}`])],
-    ["package", join([SIZE_WORDS[size].label, weight, budget && `budget ${formatMoney(budget, currency)}`])],
+    ["clock", joinParts([window, closes && `bids until ${spelled(closes)}`])],
+    [
+      "package",
+      joinParts([SIZE_WORDS[size].label, weight, budget ? `budget ${formatMoney(budget, currency)}` : null]),
+    ],
   ];
 }
 

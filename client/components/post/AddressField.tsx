@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import type { KnownPlace } from "@shared/contract/posting";
 import type { End } from "@shared/rules/distance";
+import { formatPhone } from "@shared/rules/phone";
 import { Icon } from "@/components";
 import { isRecipient, matchingPlaces } from "@/domain/address-book";
 import { placeName, foundPin, knownPin, pinFor, type AddressPin } from "@/domain/address-pin";
@@ -44,7 +45,8 @@ export function AddressField({ wizard, end, known, onFocus, onDone }: Props): Re
       detail: isRecipient(place) ? place.name : "Used before",
       choose: () => {
         settle(knownPin(place));
-        if (isRecipient(place)) wizard.fill({ recipient_name: place.name, recipient_phone: place.phone });
+        if (isRecipient(place))
+          wizard.fill({ recipient_name: place.name, recipient_phone: formatPhone(place.phone) });
       },
     })),
     ...(searching ? towns : []).map((place): Suggestion => ({

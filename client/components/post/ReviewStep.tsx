@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { ENDS, type End } from "@shared/rules/distance";
+import { formatPhone } from "@shared/rules/phone";
 import { Button, DetailTable, Notice, Row, Stack, Text } from "@/components";
 import { Photo } from "@/components/Photo";
 import { spacing } from "@/constants/theme";
@@ -86,7 +87,10 @@ export function ReviewStep(props: Props): ReactElement {
         <DetailTable
           rows={[
             ...ENDS.map((end) => ({ label: END_WORDS[end], value: where(end) })),
-            { label: "Recipient", value: `${values.recipient_name.trim()}\n${recipient_phone.value ?? ""}` },
+            {
+              label: "Recipient",
+              value: `${values.recipient_name.trim()}\n${formatPhone(recipient_phone.value)}`,
+            },
           ]}
         />
       </Section>

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import type { Recipient } from "@shared/contract/posting";
 import type { End } from "@shared/rules/distance";
+import { formatPhone } from "@shared/rules/phone";
 import { FormField } from "@/components";
 import { matchingPlaces } from "@/domain/address-book";
 import { knownPin } from "@/domain/address-pin";
@@ -20,7 +21,7 @@ function RecipientField({ wizard, known }: { wizard: Wizard; known: readonly Rec
   } = useController({ control: form.control, name: "recipient_name" });
 
   const choose = (recipient: Recipient): void => {
-    fill({ recipient_name: recipient.name, recipient_phone: recipient.phone });
+    fill({ recipient_name: recipient.name, recipient_phone: formatPhone(recipient.phone) });
     // An address that is already there was typed on purpose: this parcel goes somewhere new.
     if (!form.getValues("dropoff_address").trim()) {
       fill({ dropoff_pin: knownPin(recipient), dropoff_address: recipient.address });

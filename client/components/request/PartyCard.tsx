@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 
 import type { Party } from "@shared/contract/account";
+import { formatPhone } from "@shared/rules/phone";
 import { Avatar, Card, IconButton, Row, Stack, Text } from "@/components";
 import { Star } from "@/components/metrics/Stars";
-import { joinParts, plural } from "@/domain/format";
+import { joinParts, plural, unbroken } from "@/domain/format";
 import { VEHICLE_WORDS } from "@/domain/status";
 import { callPhone } from "@/platform/other-apps";
 
@@ -51,7 +52,10 @@ export function PartyCard({ party, hint }: { party: Party; hint?: string }): Rea
       </Row>
       {hint || phone ? (
         <Text variant="small" color="muted" selectable>
-          {joinParts([hint, phone && joinParts([party.display_name, phone], ", ")], "\n")}
+          {joinParts(
+            [hint, phone && joinParts([party.display_name, unbroken(formatPhone(phone))], ", ")],
+            "\n",
+          )}
         </Text>
       ) : null}
     </Card>

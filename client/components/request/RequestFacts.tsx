@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import type { DeliveryRequest } from "@shared/contract/views";
 import type { End } from "@shared/rules/distance";
+import { formatPhone } from "@shared/rules/phone";
 import { DetailTable } from "@/components";
 import { Photo } from "@/components/Photo";
 import { capitalize, joinParts } from "@/domain/format";
@@ -22,7 +23,7 @@ export function RequestFacts({ request }: { request: DeliveryRequest }): ReactEl
           { label: "Drop-off", value: address("dropoff") },
           {
             label: "Recipient",
-            value: joinParts([request.recipient_name, request.recipient_phone], "\n"),
+            value: joinParts([request.recipient_name, formatPhone(request.recipient_phone)], "\n"),
           },
           { label: "Parcel", value: request.description },
           {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { isDetail, type RequestDetail } from "@shared/contract/views";
+import { formatPhone } from "@shared/rules/phone";
 import { Button, Card, DetailTable, EmptyState, HeaderOptions, QueryView, Screen, Text } from "@/components";
 import { Ratings } from "@/components/metrics/Ratings";
 import { Photo } from "@/components/Photo";
@@ -32,7 +33,11 @@ function Terms({ request }: { request: RequestDetail }): ReactElement {
         ...Object.entries({ Vendor: vendor, Operator: operator }).map(([label, party]) => ({
           label,
           value:
-            party && joinParts([...new Set([party.business_name, party.display_name, party.phone])], "\n"),
+            party &&
+            joinParts(
+              [...new Set([party.business_name, party.display_name, formatPhone(party.phone)])],
+              "\n",
+            ),
         })),
       ]}
     />
