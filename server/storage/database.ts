@@ -1,5 +1,6 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type pg from "pg";
+import { isAfterAbort } from "./errors";
 
 /** Somewhere to run a query: the pool, or the one connection of a transaction. */
 export type Db = NodePgDatabase;
@@ -43,20 +44,23 @@ export function connect(engine: Engine): Database {
     const client = await engine.pool.connect();
     const tx = handles.get(client) ?? drizzle({ client: gatherWrites(client) });
     handles.set(client, tx);
-    // The first failure is the cause. Later statements only say that the transaction was aborted.
+    // Failures come in no fixed order, and all but the cause only say that the transaction was aborted.
     const failures: unknown[] = [];
+    const cause = (): unknown => failures.find((error) => !isAfterAbort(error)) ?? failures[0];
     const sent: Promise<unknown>[] = [];
-    const unawaited: Unawaited = (statement) => void sent.push(statement.catch((error) => failures.push(error)));
+    const unawaited: Unawaited = (statement) =>
+      void sent.push(statement.catch((error) => failures.push(error)));
     let broken = false;
     try {
       unawaited(tx.$client.query("begin"));
       const result = await work(tx, unawaited);
       await Promise.all([...sent, tx.$client.query("commit")]);
-      if (failures.length > 0) throw failures[0];
+      if (failures.length > 0) throw cause();
       return result;
     } catch (error) {
       await client.query("rollback").catch(() => (broken = true));
-      throw failures[0] ?? error;
+      failures.push(error);
+      throw cause();
     } finally {
       client.release(broken);
     }

@@ -19,3 +19,8 @@ export function isOutage(error: unknown): boolean {
     ("syscall" in cause || cause instanceof AggregateError || OUTAGE_MESSAGE.test(cause.message))
   );
 }
+
+/** The statement was not run, because an earlier one of its transaction had failed. */
+export function isAfterAbort(error: unknown): boolean {
+  return Object(rootCause(error)).code === "25P02";
+}

@@ -1,7 +1,9 @@
 import { readFileSync, truncateSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { sql } from "drizzle-orm";
 import { expect, inject, onTestFinished, test } from "vitest";
 import { hangUpOnSilence } from "../../../server/storage/engines/postgres";
+import { connect } from "../../../server/storage/database";
 import { isOutage } from "../../../server/storage/errors";
 import { openEngine } from "../../../server/storage/open";
 import { disturbCluster, underLoad } from "../../support/faults/trials";
@@ -59,4 +61,16 @@ test("a server whose log has no room goes on answering, and logs again once it h
   await fetch(health);
   await until("it logs again", () => logged().includes("/health"));
   expect((await server.stop()).code).toBe(0);
+});
+
+test("a failed transaction reports its cause, though a later statement's failure is heard first", async () => {
+  const database = connect(await openEngine({ url: inject("postgresUrl") }));
+  onTestFinished(database.engine.close);
+  const failing = database.transaction(async (tx, unawaited) => {
+    const cause = tx.execute(sql`do $$ begin raise disk_full; end $$`).execute();
+    const consequence = tx.execute(sql`select 1`).execute();
+    unawaited(Promise.allSettled([cause, consequence]).then(() => cause));
+    unawaited(consequence);
+  });
+  await expect(failing).rejects.toSatisfy(isOutage);
 });
