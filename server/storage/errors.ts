@@ -13,7 +13,9 @@ const OUTAGE_MESSAGE = /connection terminated|not queryable|timeout exceeded whe
 /** The database could not be used, as opposed to our having asked it something wrong. */
 export function isOutage(error: unknown): boolean {
   const cause = rootCause(error);
-  if (cause instanceof pg.DatabaseError) return OUTAGE_STATE.test(cause.code ?? "");
+  // The embedded engine gives such a code too, when its thread cannot start.
+  if (OUTAGE_STATE.test(Object(cause).code ?? "")) return true;
+  if (cause instanceof pg.DatabaseError) return false;
   return (
     cause instanceof Error &&
     ("syscall" in cause || cause instanceof AggregateError || OUTAGE_MESSAGE.test(cause.message))

@@ -20,9 +20,11 @@ test("a full disk gives 503 and leaves nothing half-written, and the server goes
 
   const outcome = await underLoad(
     { source: { directory: join(folder, "data") }, environment },
-    async (traffic) => {
+    async (traffic, fleet) => {
       for (const failing of ["growth", "every-write"]) {
         writeFileSync(join(folder, failing), "");
+        if (failing === "every-write")
+          await traffic.waitUntil("the database fails to restart", () => fleet.log().includes("57P03"));
         await traffic.see(12, "unavailable");
         rmSync(join(folder, failing));
         await traffic.see(40, "acknowledged");

@@ -2,14 +2,13 @@
 // FULL_DISK holds a file named "growth" (those that grow a file) or "every-write" (as on a copy-on-write disk).
 const fs = require("node:fs");
 
-const { FULL_DISK, DATA_DIR } = process.env;
 const { openSync, closeSync, writeSync } = fs;
 const dataFiles = new Set();
-const isOn = (fault) => fs.existsSync(`${FULL_DISK}/${fault}`);
+const isOn = (fault) => fs.existsSync(`${process.env.FULL_DISK}/${fault}`);
 
 fs.openSync = (path, ...rest) => {
   const file = openSync(path, ...rest);
-  if (String(path).startsWith(DATA_DIR)) dataFiles.add(file);
+  if (String(path).startsWith(process.env.DATA_DIR)) dataFiles.add(file);
   return file;
 };
 

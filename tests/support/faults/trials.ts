@@ -24,7 +24,8 @@ export async function underLoad(
   { source, servers = 1, lanes = 4, seed = 1, environment }: Trial,
   disturb: (traffic: Traffic, fleet: Fleet) => Promise<unknown>,
 ) {
-  const place = "url" in source ? { DATABASE_URL: source.url } : { DATA_DIR: source.directory };
+  const place: Record<string, string> =
+    "url" in source ? { DATABASE_URL: source.url } : { DATA_DIR: source.directory };
   const fleet = await startFleet(servers, { ...place, ...environment });
   let traffic: Traffic;
   try {
