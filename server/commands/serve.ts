@@ -1,7 +1,6 @@
 import { once } from "node:events";
 import type { Server } from "node:http";
 import { isIPv6, type AddressInfo } from "node:net";
-import pino from "pino";
 import { createApp } from "../app";
 import { startDemo } from "../demo";
 import { HostError, reasonOf } from "../host-error";
@@ -10,6 +9,7 @@ import type { Settings } from "../settings";
 import { hangUpOnSilence } from "../storage/engines/postgres";
 import { openDatabase, type DatabaseSource } from "../storage/open";
 import { listenForTasks } from "./control";
+import { createLogger } from "./log";
 import { runTask } from "./tasks";
 
 function addressOf(server: Server, host: string): string {
@@ -30,11 +30,7 @@ async function listen(server: Server, { PORT, HOST }: Settings): Promise<string>
 /** Runs until SIGTERM or Ctrl+C, then lets running calls finish. */
 export async function serve(settings: Settings, source: DatabaseSource, withDemo: boolean): Promise<void> {
   const stopping = new Promise((resolve) => process.on("SIGTERM", resolve).on("SIGINT", resolve));
-  // A line that a full disk refuses is dropped. Pino's own stream would end the process, or hang its exit.
-  const logger = pino(
-    { level: settings.LOG_LEVEL },
-    process.stdout.on("error", () => {}),
-  );
+  const logger = createLogger(settings.LOG_LEVEL);
   const closers: (() => Promise<unknown>)[] = [];
   let address = "";
   try {
