@@ -54,7 +54,8 @@ function isFinal({ body }: Refusal): boolean {
 
 async function settle(context: Context, attempt: Attempt, write: Write<string[]>): Promise<Outcome> {
   const { db } = context.database;
-  const earlier = (from: Db): Promise<Outcome | undefined> => findOutcome(from, attempt.account_id, attempt.key);
+  const earlier = (from: Db): Promise<Outcome | undefined> =>
+    findOutcome(from, attempt.account_id, attempt.key);
   const stamped = (result: string[] | Refusal): Attempt & Outcome & { created_at: string } => ({
     ...attempt,
     ...toOutcome(result),

@@ -32,5 +32,9 @@ export async function insertOutcome(db: Db, outcome: OutcomeRow): Promise<void> 
 
 export function isKeyTaken(error: unknown): boolean {
   const cause = rootCause(error);
-  return cause instanceof pg.DatabaseError && cause.code === UNIQUE_VIOLATION && cause.table === getTableName(writeOutcomes);
+  return (
+    cause instanceof pg.DatabaseError &&
+    cause.code === UNIQUE_VIOLATION &&
+    cause.table === getTableName(writeOutcomes)
+  );
 }

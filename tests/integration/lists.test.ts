@@ -28,15 +28,13 @@ describe("the marketplace", () => {
       lng: fc.integer({ min: -3, max: 3 }),
       size: fc.constantFrom(...SIZES),
     });
-    const requests = fc
-      .sample(spot, { seed: 7, numRuns: 150 })
-      .map(({ lat, lng, size }) =>
-        server.requestBody({
-          size,
-          pickup_lat: -16.8 + lat / 20,
-          pickup_lng: ((lng / 10 + 360) % 360) - 180,
-        }),
-      );
+    const requests = fc.sample(spot, { seed: 7, numRuns: 150 }).map(({ lat, lng, size }) =>
+      server.requestBody({
+        size,
+        pickup_lat: -16.8 + lat / 20,
+        pickup_lng: ((lng / 10 + 360) % 360) - 180,
+      }),
+    );
     const { items: posted } = await vendor.ok(routes.postBatch, { body: { requests } });
     const here = { lat: -16.81, lng: 179.97 };
     const distance = (request: Parameters<typeof pinOf>[0]) => metresBetween(here, pinOf(request, "pickup"));

@@ -17,7 +17,10 @@ test("the API page's example prints what the page says", async () => {
   const cwd = scratchFolder();
   await writeFile(join(cwd, "delivery.mjs"), block("js"));
   await writeFile(join(cwd, "proof.jpg"), await photoBytes());
-  const { stdout } = await promisify(execFile)(process.execPath, ["delivery.mjs"], { cwd, env: { COURIER_URL: server.url } });
+  const { stdout } = await promisify(execFile)(process.execPath, ["delivery.mjs"], {
+    cwd,
+    env: { COURIER_URL: server.url },
+  });
   expect(stdout).toBe(block("text"));
 });
 
