@@ -13,6 +13,7 @@ vi.mock("@/stores/session", () => ({
   onSignOut: vi.fn(),
   useSessionStore: { subscribe: vi.fn() },
 }));
+vi.mock("@/platform/files", () => ({ forgetOfferedFiles: vi.fn() }));
 vi.mock("@/lib/server-url", () => ({ serverUrl: () => "https://courier.test" }));
 vi.mock("@/lib/connectivity", () => ({ checkServer: vi.fn() }));
 
