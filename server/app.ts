@@ -42,7 +42,8 @@ export interface App {
 export async function createApp({ database, clock, logger, settings }: AppParts): Promise<App> {
   const { publicUrl, trustProxy = false, rateLimitFactor, mapTileUrl = null } = settings;
   const app = express();
-  const server = createServer(app);
+  // Longer than proxies keep an idle connection, or one could send a call down it just as we close it.
+  const server = createServer({ keepAliveTimeout: 130_000 }, app);
   const drain = drainer(server);
   const context: Context = {
     database,
