@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { withInfoPlist } from "expo/config-plugins";
 
 const APP_ID = process.env.APP_ID ?? "com.example.courier";
 const SERVER_URL = process.env.SERVER_URL ?? "";
@@ -34,9 +35,14 @@ const config: ExpoConfig = {
     },
     // The cache holds handover codes and recipients' phones.
     allowBackup: false,
-    // The location task is a persisted job, which Android schedules only with this.
-    permissions: ["android.permission.RECEIVE_BOOT_COMPLETED"],
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    // The location task is a persisted job, which Android schedules only with RECEIVE_BOOT_COMPLETED.
+    permissions: ["android.permission.POST_NOTIFICATIONS", "android.permission.RECEIVE_BOOT_COMPLETED"],
+    // Expo's template and notifee declare these for things that the app never does.
+    blockedPermissions: [
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.SCHEDULE_EXACT_ALARM",
+      "android.permission.USE_FULL_SCREEN_INTENT",
+    ],
   },
   web: { bundler: "metro", output: "single", favicon: "./client/assets/favicon.png" },
   plugins: [
@@ -53,14 +59,16 @@ const config: ExpoConfig = {
       "expo-location",
       {
         locationWhenInUsePermission:
-          "Courier uses your position to find requests near you, to place a pin, and to show a sender where their parcel is.",
-        // Never shown, but the App Store wants a text for each prompt that a linked library could raise.
+          "Courier uses your position to find requests near you and to place a pin. While you carry a parcel, its sender sees where you are, also with the screen off.",
+        // These three are never shown, but the App Store wants a text for each prompt that a linked library could raise.
         locationAlwaysAndWhenInUsePermission: ALWAYS,
         locationAlwaysPermission: ALWAYS,
-        motionUsagePermission: false,
+        motionUsagePermission: "Courier does not read your motion or fitness activity.",
         isIosBackgroundLocationEnabled: true,
         // Sharing starts on screen and goes on as a foreground service, which needs no "all the time" permission.
         isAndroidForegroundServiceEnabled: true,
+        // Alerts use it too: see client/platform/push.ts.
+        androidForegroundServiceIcon: "./client/assets/notification.png",
       },
     ],
     [
@@ -87,4 +95,8 @@ const config: ExpoConfig = {
   extra: { serverUrl: SERVER_URL, hasMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
-export default config;
+// expo-task-manager adds background fetch, and the App Store refuses a background mode that is not used.
+export default withInfoPlist(config, (ios) => {
+  ios.modResults.UIBackgroundModes = ["location"];
+  return ios;
+});

@@ -60,7 +60,7 @@ function Picture({
       </Touchable>
     );
   }
-  const source = { uri: photo.uri, headers: photo.headers };
+  const source = { uri: photo.uri };
   return (
     <>
       <Touchable aria-label={`Enlarge: ${label}`} onPress={() => setEnlarged(true)} style={frame}>

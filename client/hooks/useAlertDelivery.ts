@@ -50,7 +50,7 @@ export function useAlertDelivery(navigation: Dispatcher, requestOnScreen: string
 
   const announce = useEffectEvent(async (alert: Alert) => {
     if (alert.read_at || isSilenced(alert.kind, profile)) return;
-    const raised = await push.raise(alert);
+    const raised = await push.raise(alert).catch(() => false);
     // A banner would only cover the screen that already shows the news.
     if (raised || alert.request_id === requestOnScreen) return;
     toast.show(alert.title, { body: alert.body, tone: alertTone(alert.kind), onPress: () => open(alert) });

@@ -3,7 +3,7 @@ import { randomUUID } from "@/platform/random";
 import { pathFor, type Input, type Output, type Params, type Route } from "@shared/contract/route";
 import { SERVER_TIME_HEADER } from "@shared/contract/service";
 import { iso, MINUTE, SECOND } from "@shared/rules/time";
-import { expireSession, loadSession, useSessionStore } from "@/stores/session";
+import { expireSession, loadSession } from "@/stores/session";
 import { ApiError } from "./api-error";
 import { correctClock } from "./clock";
 import { checkServer, reportReachable } from "./connectivity";
@@ -41,14 +41,15 @@ type CallArguments<R extends Route> = keyof Params<R> extends never
 
 export const newKey = randomUUID;
 
-/** With `authHeaders`, for what the platform fetches by itself: an image, or a download to a file. */
-export function apiUrl(route: Route, { params, query }: Pick<AnyCall, "params" | "query"> = {}): string {
-  return axios.getUri({ url: serverUrl() + pathFor(route, params), params: query });
+function timeoutFor(route: Route): number {
+  if (route.upload || route.produces) return 2 * MINUTE;
+  return route.method === "get" ? 10 * SECOND : 30 * SECOND;
 }
 
-export function authHeaders(): Record<string, string> {
-  const { token } = useSessionStore.getState();
-  return token ? { Authorization: `Bearer ${token}` } : {};
+/** A session that cannot be read yet, as on a locked phone, is as good as no connection. */
+async function tokenFor(route: Route): Promise<string | null> {
+  if (route.access === "public") return null;
+  return (await loadSession().catch(() => Promise.reject(new ApiError(0)))).token;
 }
 
 function refusalIn({ data, headers }: AxiosResponse): unknown {
@@ -58,25 +59,21 @@ function refusalIn({ data, headers }: AxiosResponse): unknown {
 
 /** `api` without its types, for hooks that work on any route. */
 export async function callRoute<Answer>(route: Route, call: AnyCall = {}): Promise<Answer> {
-  const isPublic = route.access === "public";
-  const { token } = isPublic
-    ? { token: null }
-    : await loadSession().catch(() => Promise.reject(new ApiError(0)));
+  const token = await tokenFor(route);
   const sentAt = Date.now();
   const response = await axios
     .request({
       method: route.method,
-      url: apiUrl(route, call),
+      url: serverUrl() + pathFor(route, call.params),
+      params: call.query,
       data: call.form ?? call.body,
       headers: {
-        ...(token && authHeaders()),
+        ...(token && { Authorization: `Bearer ${token}` }),
         ...(route.method !== "get" && { "Idempotency-Key": call.key ?? newKey() }),
-        ...(call.form && { "Content-Type": "multipart/form-data" }),
         "X-Device-Time": iso(sentAt),
       },
       responseType: route.produces ? "arraybuffer" : "json",
-      timeout:
-        route.upload || route.produces ? 2 * MINUTE : route.method === "get" ? 10 * SECOND : 30 * SECOND,
+      timeout: timeoutFor(route),
       signal: call.signal,
       onUploadProgress: call.onProgress && (({ progress = 0 }) => call.onProgress?.(progress)),
       validateStatus: null,

@@ -1,4 +1,4 @@
-import { onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import axios from "axios";
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from "expo-network";
 import { routes } from "@shared/contract";
@@ -8,7 +8,6 @@ import { serverUrl } from "./server-url";
 
 // "Online" means that our server answers. React Query's onlineManager holds it for the whole app.
 
-let hasNetwork = true;
 let watching = false;
 let probing = false;
 let failures = 0;
@@ -17,12 +16,12 @@ let nextProbe: ReturnType<typeof setTimeout> | undefined;
 export function reportReachable(): void {
   clearTimeout(nextProbe);
   failures = 0;
-  if (hasNetwork) onlineManager.setOnline(true);
+  onlineManager.setOnline(true);
 }
 
 /** One failed call may be its own fault, so the health route decides, and is asked until it answers. */
 export async function checkServer(): Promise<void> {
-  if (!watching || probing || !hasNetwork) return;
+  if (!watching || probing) return;
   clearTimeout(nextProbe);
   probing = true;
   const answer = await axios.get(serverUrl() + routes.health.path, { timeout: 8 * SECOND }).catch(() => null);
@@ -33,11 +32,18 @@ export async function checkServer(): Promise<void> {
   nextProbe = setTimeout(checkServer, backoff(failures++));
 }
 
+/**
+ * The device's word is only a hint. Android reports no network while it holds back a background app,
+ * and not the end of that. A browser does so too when the server is on the same computer.
+ */
 function onNetwork({ isConnected }: NetworkState): void {
-  hasNetwork = isConnected !== false;
   failures = 0;
-  if (!hasNetwork) onlineManager.setOnline(false);
-  else if (!onlineManager.isOnline()) void checkServer();
+  if (isConnected === false) onlineManager.setOnline(false);
+  checkIfOffline();
+}
+
+function checkIfOffline(): void {
+  if (!onlineManager.isOnline()) void checkServer();
 }
 
 export function watchConnectivity(): () => void {
@@ -45,10 +51,12 @@ export function watchConnectivity(): () => void {
   // Its own listener takes any network for a working server.
   onlineManager.setEventListener(() => undefined);
   const subscription = addNetworkStateListener(onNetwork);
+  const unsubscribe = focusManager.subscribe(checkIfOffline);
   void getNetworkStateAsync().then(onNetwork);
   return () => {
     watching = false;
     clearTimeout(nextProbe);
     subscription.remove();
+    unsubscribe();
   };
 }

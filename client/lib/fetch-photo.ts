@@ -1,8 +1,8 @@
 import { routes } from "@shared/contract";
-import type { OpenedPhoto } from "@/platform/photos";
-import { apiUrl, authHeaders } from "./api";
+import { openJpeg, type OpenedPhoto } from "@/platform/photos";
+import { apiBytes } from "./api";
 
-/** An uploaded photo. A phone's Image fetches and caches it by itself. */
+/** An Image cannot fetch it: a browser's sends no token, and Android's would keep a copy past sign-out. */
 export async function fetchPhoto(path: string): Promise<OpenedPhoto> {
-  return { uri: apiUrl(routes.getPhoto, { params: { path } }), headers: authHeaders() };
+  return openJpeg(await apiBytes(routes.getPhoto, { params: { path } }));
 }

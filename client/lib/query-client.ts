@@ -1,6 +1,5 @@
 import { QueryClient, type QueryKey } from "@tanstack/react-query";
 import { DAY } from "@shared/rules/time";
-import { forgetOfferedFiles } from "@/platform/files";
 import { onSignOut, useSessionStore } from "@/stores/session";
 import { ApiError } from "./api-error";
 
@@ -28,8 +27,6 @@ export const queryClient = new QueryClient({
 
 // A session can also end while the app is closed, and its saved answers are then read back at the next start.
 onSignOut(() => queryClient.clear());
-// Exports and receipts are saved answers too.
-onSignOut(forgetOfferedFiles);
 useSessionStore.subscribe((session, before) => {
   if (before.token && session.token !== before.token) queryClient.clear();
 });

@@ -66,9 +66,11 @@ export class SocketClient {
     const wire = this.options.connect();
     this.wire = wire;
     this.after(PATIENCE, () => this.retry());
-    wire.addEventListener("open", () =>
-      wire.send(JSON.stringify({ type: "auth", token: this.options.token } satisfies ClientMessage)),
-    );
+    wire.addEventListener("open", () => {
+      // Android cannot close a socket that is still connecting, so one that was given up may yet open.
+      if (this.wire !== wire) return wire.close();
+      wire.send(JSON.stringify({ type: "auth", token: this.options.token } satisfies ClientMessage));
+    });
     wire.addEventListener("message", ({ data }) => {
       if (this.wire === wire) this.receive(JSON.parse(data));
     });

@@ -26,6 +26,3 @@ export async function offerPdf(name: string, html: string): Promise<void> {
   frame.contentWindow?.print();
   document.title = title;
 }
-
-/** A browser keeps no copy of its own. */
-export function forgetOfferedFiles(): void {}

@@ -6,9 +6,12 @@ import { iso } from "@shared/rules/time";
 /** "undetermined" means that asking would show the system's prompt. */
 export type LocationAccess = "granted" | "undetermined" | "denied";
 
+/** Android reports a lapsed "Only this time" as it does a first refusal, so a refusal counts only if we heard it. */
+let refused = false;
+
 function accessOf({ granted, canAskAgain, status }: Location.PermissionResponse): LocationAccess {
   if (granted) return "granted";
-  return canAskAgain && status !== Location.PermissionStatus.DENIED ? "undetermined" : "denied";
+  return status === Location.PermissionStatus.DENIED && (refused || !canAskAgain) ? "denied" : "undetermined";
 }
 
 export async function readLocationAccess(): Promise<LocationAccess> {
@@ -17,7 +20,9 @@ export async function readLocationAccess(): Promise<LocationAccess> {
 
 /** "While using the app" is enough: sharing begun on screen goes on in the background, under a system notice. */
 export async function askLocationAccess(): Promise<LocationAccess> {
-  return accessOf(await Location.requestForegroundPermissionsAsync());
+  const answer = await Location.requestForegroundPermissionsAsync();
+  refused = !answer.granted;
+  return accessOf(answer);
 }
 
 export function toPing({ coords, timestamp }: Location.LocationObject): Ping {
@@ -28,7 +33,11 @@ export function toPing({ coords, timestamp }: Location.LocationObject): Ping {
 
 /** A fresh fix, or null when the device has none to give. Needs access. */
 export function currentPosition(): Promise<Ping | null> {
-  return Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).then(toPing, () => null);
+  return Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    // The Marketplace asks every two minutes, and Android would put up its dialog each time.
+    mayShowUserSettingsDialog: false,
+  }).then(toPing, () => null);
 }
 
 /** How to undo a denial. A browser has no settings page that an app can open. */

@@ -2,10 +2,12 @@ import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import type { ImagePickerAsset } from "expo-image-picker";
 import { JPEG_QUALITY, shrunkSize } from "@/domain/photo-size";
+import { writeCacheFile } from "./cache-files";
+import { formPart } from "./form-part";
+import { randomUUID } from "./random";
 
 export interface OpenedPhoto {
   uri: string;
-  headers?: Record<string, string>;
   /** Frees what `uri` holds. */
   close?: () => void;
 }
@@ -13,6 +15,10 @@ export interface OpenedPhoto {
 // The system may empty the cache at any time, and iOS moves the documents on every update: hence ids.
 const folder = (): Directory => new Directory(Paths.document, "photos");
 const fileOf = (id: string): File => new File(folder(), id);
+
+function discard(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
 
 export async function keepPhoto({ uri }: ImagePickerAsset): Promise<string> {
   const editor = ImageManipulator.manipulate(uri);
@@ -34,19 +40,21 @@ export async function openPhoto(id: string): Promise<OpenedPhoto | null> {
   return file.exists ? { uri: file.uri } : null;
 }
 
+export function openJpeg(bytes: ArrayBuffer): OpenedPhoto {
+  const file = writeCacheFile(`${randomUUID()}.jpg`, new Uint8Array(bytes));
+  return { uri: file.uri, close: () => discard(file) };
+}
+
 /** The photo as a part of a FormData, or null if the device no longer has it. */
 export async function photoPart(id: string): Promise<Blob | null> {
   const file = fileOf(id);
-  // React Native's FormData streams a file from its address, which the DOM's types cannot express.
-  return file.exists ? ({ uri: file.uri, name: id, type: "image/jpeg" } as unknown as Blob) : null;
+  return file.exists ? formPart(file.uri, "image/jpeg") : null;
 }
 
 export async function forgetPhoto(id: string): Promise<void> {
-  const file = fileOf(id);
-  if (file.exists) file.delete();
+  discard(fileOf(id));
 }
 
 export async function forgetAllPhotos(): Promise<void> {
-  const photos = folder();
-  if (photos.exists) photos.delete();
+  discard(folder());
 }

@@ -28,11 +28,14 @@ export async function keepPhoto({ uri, file }: ImagePickerAsset): Promise<string
   return id;
 }
 
+export function openJpeg(bytes: ArrayBuffer | Blob): OpenedPhoto {
+  const uri = URL.createObjectURL(new Blob([bytes], { type: "image/jpeg" }));
+  return { uri, close: () => URL.revokeObjectURL(uri) };
+}
+
 export async function openPhoto(id: string): Promise<OpenedPhoto | null> {
   const photo = await photoPart(id);
-  if (!photo) return null;
-  const uri = URL.createObjectURL(photo);
-  return { uri, close: () => URL.revokeObjectURL(uri) };
+  return photo && openJpeg(photo);
 }
 
 export async function photoPart(id: string): Promise<Blob | null> {

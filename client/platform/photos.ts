@@ -1,7 +1,7 @@
 import * as ImagePicker from "expo-image-picker";
 import { keepPhoto } from "./photo-files";
 
-export { forgetPhoto, openPhoto, photoPart, type OpenedPhoto } from "./photo-files";
+export { forgetPhoto, openJpeg, openPhoto, photoPart, type OpenedPhoto } from "./photo-files";
 
 export type PhotoSource = "camera" | "library";
 

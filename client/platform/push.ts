@@ -20,13 +20,27 @@ interface PushGateway {
 
 /** With no vendor, the app raises its own notifications while it runs. */
 export interface LocalPushGateway extends PushGateway {
-  /** False if the system will not show it. */
+  /** False, or a rejection, if the system will not show it. */
   raise: (alert: Alert) => Promise<boolean>;
   dismissAll: () => Promise<void>;
   /** A browser allows the question only in answer to a tap. */
   asksAtStart: boolean;
   openSettings?: () => Promise<void>;
 }
+
+/** The drawable that expo-location's plugin makes of client/assets/notification.png. */
+const SMALL_ICON = "location_foreground_service_icon";
+
+const CHANNEL = {
+  id: "alerts",
+  name: "Bids and deliveries",
+  importance: AndroidImportance.HIGH,
+  sound: "default",
+};
+
+/** Android draws a notification's text as HTML, and ours hold what other users typed. */
+const plain = (text: string): string =>
+  Platform.OS === "android" ? text.replaceAll("&", "&amp;").replaceAll("<", "&lt;") : text;
 
 let listener: ((alert: PushedAlert) => void) | undefined;
 /** The tap that started the app comes before anything listens. */
@@ -64,24 +78,22 @@ export const push: LocalPushGateway = {
   },
   async raise({ id, title, body, kind, request_id }) {
     if (!(await register({ ask: false }))) return false;
-    const channelId = await notifee.createChannel({
-      id: "alerts",
-      name: "Bids and deliveries",
-      importance: AndroidImportance.HIGH,
-    });
-    // Android draws a notification's text as HTML, and these hold what other users typed.
-    const plain = (text: string): string =>
-      Platform.OS === "android" ? text.replaceAll("&", "&amp;").replaceAll("<", "&lt;") : text;
+    await notifee.createChannel(CHANNEL);
+    if (await notifee.isChannelBlocked(CHANNEL.id)) return false;
     await notifee.displayNotification({
       id: String(id),
       title: plain(title),
       body: plain(body),
       data: { kind, request_id },
-      android: { channelId, pressAction: { id: "default" } },
+      android: { channelId: CHANNEL.id, smallIcon: SMALL_ICON, pressAction: { id: "default" } },
+      ios: { sound: "default" },
     });
     return true;
   },
-  dismissAll: () => notifee.cancelAllNotifications(),
+  dismissAll() {
+    unheard = undefined;
+    return notifee.cancelAllNotifications();
+  },
   asksAtStart: true,
   openSettings: () => Linking.openSettings(),
 };

@@ -17,20 +17,16 @@ export const push: LocalPushGateway = {
   },
   async raise(alert) {
     if (!(await push.register({ ask: false }))) return false;
-    try {
-      const notification = new Notification(alert.title, { body: alert.body, tag: String(alert.id) });
-      shown.add(notification);
-      notification.onclose = () => shown.delete(notification);
-      notification.onclick = () => {
-        window.focus();
-        listener?.(alert);
-        notification.close();
-      };
-      return true;
-    } catch {
-      // Phone browsers grant the permission, but let only a service worker use it.
-      return false;
-    }
+    // Phone browsers grant the permission, but throw here: they let only a service worker use it.
+    const notification = new Notification(alert.title, { body: alert.body, tag: String(alert.id) });
+    shown.add(notification);
+    notification.onclose = () => shown.delete(notification);
+    notification.onclick = () => {
+      window.focus();
+      listener?.(alert);
+      notification.close();
+    };
+    return true;
   },
   dismissAll: async () => shown.forEach((notification) => notification.close()),
   asksAtStart: false,

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { writeCacheFile } from "./cache-files";
+import { formPart } from "./form-part";
 
 export interface Spreadsheet {
   name: string;
@@ -8,9 +9,7 @@ export interface Spreadsheet {
   part: Blob;
 }
 
-/** React Native's FormData streams a file from its address, which the DOM's types cannot express. */
-const partAt = (uri: string): Blob =>
-  ({ uri, name: "import", type: "application/octet-stream" }) as unknown as Blob;
+const partAt = (uri: string): Blob => formPart(uri, "application/octet-stream");
 
 /** Null if the user backs out. Any file can be picked, since Android's apps disagree on a CSV's type. */
 export async function pickSpreadsheet(): Promise<Spreadsheet | null> {
@@ -19,8 +18,6 @@ export async function pickSpreadsheet(): Promise<Spreadsheet | null> {
 }
 
 export function textAsSpreadsheet(name: string, text: string): Spreadsheet {
-  const file = new File(Paths.cache, "pasted-rows.tsv");
-  file.create({ overwrite: true });
-  file.write(text);
-  return { name, size: file.size, part: partAt(file.uri) };
+  const { size, uri } = writeCacheFile("pasted-rows.tsv", text);
+  return { name, size, part: partAt(uri) };
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import type { Profile } from "@shared/contract/account";
+import { forgetCacheFiles } from "@/platform/cache-files";
 import { forgetAllPhotos } from "@/platform/photo-files";
 import { tokenVault } from "@/platform/token-vault";
 import { PREFERENCES_KEY, usePreferences } from "./preferences";
@@ -51,7 +52,7 @@ export async function loadSession(): Promise<Session> {
   return useSessionStore.getState();
 }
 
-const cleanups = new Set<() => unknown>();
+const cleanups = new Set<() => unknown>([forgetAllPhotos, forgetCacheFiles]);
 
 /** Runs when an account leaves this device: at sign-out, or when another signs in after an expired session. */
 export function onSignOut(cleanup: () => unknown): void {
@@ -60,7 +61,6 @@ export function onSignOut(cleanup: () => unknown): void {
 
 async function forgetAccount(): Promise<void> {
   await Promise.allSettled([...cleanups].map(async (cleanup) => cleanup()));
-  await forgetAllPhotos().catch(() => undefined);
   const stored = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(stored.filter((key) => key !== PREFERENCES_KEY));
 }

@@ -3,6 +3,7 @@ import { ROLES, type Role } from "./lifecycle";
 import { LIMITS } from "./limits";
 import type { Problems } from "./problems";
 import { e164, text } from "./text";
+import { intlZone } from "./wall-time";
 
 export const VEHICLES = ["bike", "car", "van", "truck"] as const;
 export type Vehicle = (typeof VEHICLES)[number];
@@ -34,7 +35,8 @@ export const newPassword = passwordOf(8, "Use at least 8 characters.");
 function isTimeZone(name: string): boolean {
   try {
     return (
-      /^(UTC|[A-Z]\w+\/[\w/+-]+)$/.test(name) && Boolean(new Intl.DateTimeFormat("en", { timeZone: name }))
+      /^(UTC|[A-Z]\w+\/[\w/+-]+)$/.test(name) &&
+      Boolean(new Intl.DateTimeFormat("en", { timeZone: intlZone(name) }))
     );
   } catch {
     return false;

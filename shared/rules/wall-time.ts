@@ -1,5 +1,19 @@
 import { DAY, MINUTE } from "./time";
 
+/** Names newer than some Android phones in use, each with an old one whose clocks show the same. */
+const OLDER_NAMES = new Map([
+  ["Europe/Kyiv", "Europe/Kiev"],
+  ["America/Nuuk", "America/Godthab"],
+  ["Pacific/Kanton", "Pacific/Enderbury"],
+  ["America/Ciudad_Juarez", "America/Denver"],
+  ["America/Coyhaique", "America/Punta_Arenas"],
+]);
+
+/** The name to give Intl, which throws on a zone that the device does not know. */
+export function intlZone(zone: string): string {
+  return OLDER_NAMES.get(zone) ?? zone;
+}
+
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
 /**
@@ -10,7 +24,7 @@ function reading(epochMs: number, zone: string): number {
   const clock =
     clocks.get(zone) ??
     new Intl.DateTimeFormat("en-US", {
-      timeZone: zone,
+      timeZone: intlZone(zone),
       hour12: false,
       year: "numeric",
       month: "numeric",

@@ -36,6 +36,10 @@ test("Acceptance check 2: Marketplace radius", async ({ server, open }) => {
   await choose(page, "1 km");
   await expect(page.getByText("No open requests in range")).toBeVisible();
   await expect(requestCard(page)).toHaveCount(0);
+
+  await choose(page, "XL");
+  await page.reload();
+  await expect(page.getByRole("radio", { checked: true })).toHaveText(["1 km", "XL"]);
 });
 
 test("offline, the Marketplace shows its saved list, though the Operator has moved since", async ({

@@ -1,9 +1,18 @@
 import { act, screen } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import { routes } from "@shared/contract";
+import { askLocationAccess, readLocationAccess } from "@/platform/location";
 import { eventually, launch, see, tap, type } from "./support/app";
 import { device, handlers } from "./support/device";
 import { server } from "./support/outside";
+
+test("location that was allowed only once is asked for again, where the system allows that", async () => {
+  device.asked.add("location");
+  device.denies.add("location");
+  expect(await readLocationAccess()).toBe(Platform.OS === "android" ? "undetermined" : "denied");
+  await askLocationAccess();
+  expect(await readLocationAccess()).toBe("denied");
+});
 
 test("with location denied, the Marketplace works from the base city and the trip cannot start", async () => {
   device.denies.add("location");
@@ -64,6 +73,12 @@ test("with notifications allowed, an alert is a notification, and a tap on it op
   await eventually(() => expect(device.notifications).toHaveLength(1));
   const [notification] = device.notifications;
   expect(notification!.body).toContain(Platform.OS === "android" ? "&lt;b>Sold" : "<b>Sold");
+  expect(notification!.android?.smallIcon).toBe("location_foreground_service_icon");
   await act(async () => handlers.notification!({ type: 1, detail: { notification } }));
   await see("The sender cancelled");
+
+  device.channelBlocked = true;
+  await server.job("awarded", { operator });
+  await see((await operator.ok(routes.listAlerts)).items[0]!.title);
+  expect(device.notifications).toHaveLength(1);
 });

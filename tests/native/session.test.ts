@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import axios from "axios";
+import { useMarketplaceFilters } from "@/stores/marketplace-filters";
 import { usePreferences } from "@/stores/preferences";
 import { eventually, launch, see, tap, type } from "./support/app";
 import { device, handlers } from "./support/device";
@@ -39,6 +41,9 @@ test("the token is only in the keychain, and signing out clears the phone", asyn
   expect(device.runningTasks.size).toBe(1);
 
   await tap("Back");
+  await tap("Marketplace", "tab");
+  await tap("25 km", "radio");
+  await eventually(async () => expect(await AsyncStorage.getItem("marketplace-filters")).toContain(":25"));
   await tap("Account", "tab");
   await tap("Sign out");
   await see("Sign out?");
@@ -47,22 +52,24 @@ test("the token is only in the keychain, and signing out clears the phone", asyn
   await eventually(async () =>
     expect(await stored()).not.toMatch(new RegExp(`${operator.id}|${request.id}`)),
   );
+  expect(useMarketplaceFilters.getState().radius_km).toBe(10);
   expect(device.keychain.size).toBe(0);
   expect(device.runningTasks.size).toBe(0);
-  expect([...device.files].filter((uri) => uri.includes("documents"))).toEqual([]);
+  expect([...device.files]).toEqual([]);
 });
 
-test("without a network the banner shows and bidding is off, until it returns", async () => {
+test("without a network the banner shows and bidding is off, until the server answers again", async () => {
   const request = await server.post(await server.vendor());
   await launch(await server.operator(), `courier://operator/requests/${request.id}`);
   await screen.findByRole("button", { name: "Place bid", disabled: false });
-  const setNetwork = (isConnected: boolean) =>
-    act(() => handlers.network.forEach((tell) => tell({ isConnected })));
 
-  setNetwork(false);
+  const outage = axios.interceptors.request.use(() => Promise.reject(new Error("Network Error")));
+  act(() => handlers.network.forEach((tell) => tell({ isConnected: false })));
   await see(/^Offline/);
   expect(screen.getByRole("button", { name: "Place bid" })).toBeDisabled();
-  setNetwork(true);
+
+  // Android does not always tell of the network's return.
+  axios.interceptors.request.eject(outage);
   await screen.findByRole("button", { name: "Place bid", disabled: false });
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });

@@ -65,14 +65,15 @@ beforeAll(() => {
   build = introspect({ GOOGLE_MAPS_API_KEY: "test-key", SERVER_URL: "https://courier.example.com" });
 });
 
-test("iOS explains in our own words each permission that it asks for", () => {
+test("iOS explains in our own words each permission that it or a library could ask for", () => {
   const texts = Object.entries(build.plist).filter(
     ([key]) => /UsageDescription$/.test(key) && !/LocalNetwork/.test(key),
   );
   expect(Object.fromEntries(texts)).toEqual({
     NSCameraUsageDescription: expect.stringMatching(/^Courier .* codes/),
     NSPhotoLibraryUsageDescription: expect.stringMatching(/^Courier .* photos/),
-    NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Courier .* position/),
+    NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Courier .* position.* screen off/),
+    NSMotionUsageDescription: expect.stringMatching(/^Courier does not/),
     NSLocationAlwaysUsageDescription: expect.stringMatching(/^While you carry/),
     NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringMatching(/^While you carry/),
   });
@@ -80,7 +81,7 @@ test("iOS explains in our own words each permission that it asks for", () => {
 
 test("both systems allow location in the background, with only the while-using permission", () => {
   expect(build.permissions).not.toContain("ACCESS_BACKGROUND_LOCATION");
-  expect(build.plist.UIBackgroundModes).toContain("location");
+  expect(build.plist.UIBackgroundModes).toEqual(["location"]);
   expect(build.permissions).toEqual(
     expect.arrayContaining([
       "ACCESS_FINE_LOCATION",
@@ -95,6 +96,11 @@ test("Android asks for the camera but not the microphone, and backs nothing up",
   expect(build.permissions).toContain("CAMERA");
   expect(build.permissions).not.toContain("RECORD_AUDIO");
   expect(build.application.$["android:allowBackup"]).toBe("false");
+});
+
+test("Android may notify, under the small icon that the alerts name", () => {
+  expect(build.permissions).toContain("POST_NOTIFICATIONS");
+  expect(JSON.stringify(build.application)).toContain('"@drawable/location_foreground_service_icon"');
 });
 
 test("neither system allows plain HTTP to the internet", () => {

@@ -13,7 +13,6 @@ vi.mock("@/stores/session", () => ({
   onSignOut: vi.fn(),
   useSessionStore: { subscribe: vi.fn() },
 }));
-vi.mock("@/platform/files", () => ({ forgetOfferedFiles: vi.fn() }));
 vi.mock("@/lib/server-url", () => ({ serverUrl: () => "https://courier.test" }));
 vi.mock("@/lib/connectivity", () => ({ checkServer: vi.fn() }));
 
@@ -139,6 +138,14 @@ test("rests while offline, and connects at once on return", async () => {
   expect(sockets.map(({ closed }) => closed)).toEqual([true]);
   onlineManager.setOnline(true);
   expect(sockets).toHaveLength(2);
+});
+
+test("a socket that opens after it was given up is not signed in", async () => {
+  const { sockets, stop } = connect([]);
+  stop();
+  sockets[0]!.closed = false;
+  await pass(1);
+  expect(sockets[0]).toMatchObject({ sent: [], closed: true });
 });
 
 test("a refused token ends the session and is not tried again", async () => {

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { iso, MINUTE } from "@shared/rules/time";
 import { fromWallTime, instantsShowing, wallDate, wallTime } from "@shared/rules/wall-time";
 
@@ -24,6 +24,20 @@ describe("wall-clock times", () => {
 
   it("counts days by the calendar, also over a 25-hour day", () => {
     expect(wallDate(Date.parse("2031-10-25T23:10:00Z"), "Europe/London", 1)).toBe("2031-10-27");
+  });
+
+  it.each([
+    ["Europe/Kyiv", "2031-07-01T15:00"],
+    ["America/Ciudad_Juarez", "2031-07-01T06:00"],
+    ["America/Coyhaique", "2031-07-01T09:00"],
+  ])("reads %s on a phone that is older than the name", (zone, shown) => {
+    const { DateTimeFormat } = Intl;
+    const asked = vi.spyOn(Intl, "DateTimeFormat").mockImplementation(function (locale, options) {
+      if (options?.timeZone === zone) throw new RangeError("Invalid timezone name!");
+      return new DateTimeFormat(locale, options);
+    });
+    onTestFinished(() => asked.mockRestore());
+    expect(wallTime(Date.parse("2031-07-01T12:00Z"), zone)).toBe(shown);
   });
 
   it("finds every instant again from what the clocks showed", () => {

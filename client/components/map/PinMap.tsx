@@ -45,6 +45,7 @@ function GoogleMap(props: PinMapProps): ReactElement {
   const { colors, tones, dark } = useTheme();
   const points = pointsInView(props);
   const [firstRegion] = useState(() => regionAround(points));
+  const [ready, setReady] = useState(false);
   const map = useRef<MapView>(null);
   const view = useRef({ region: firstRegion, hasTiles: false });
 
@@ -54,7 +55,10 @@ function GoogleMap(props: PinMapProps): ReactElement {
     }
   });
   const shown = JSON.stringify(points);
-  useEffect(() => keepInView(), [shown]);
+  useEffect(() => {
+    // Android drops a move that is asked for sooner.
+    if (ready) keepInView();
+  }, [shown, ready]);
 
   const place = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }): void => {
     const { region, hasTiles } = view.current;
@@ -65,8 +69,6 @@ function GoogleMap(props: PinMapProps): ReactElement {
   return (
     <View style={[styles.frame, { height }]}>
       <MapView
-        // Google's map reads its theme only when it is made.
-        key={String(dark)}
         ref={map}
         aria-label="Map"
         provider={PROVIDER_GOOGLE}
@@ -76,6 +78,7 @@ function GoogleMap(props: PinMapProps): ReactElement {
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
+        onMapReady={() => setReady(true)}
         onMapLoaded={() => (view.current.hasTiles = true)}
         onRegionChangeComplete={(region) => (view.current.region = region)}
         // A tap on a pin reaches the map too, and is no wish to move one.
@@ -134,10 +137,12 @@ function GoogleMap(props: PinMapProps): ReactElement {
 }
 
 export function PinMap(props: PinMapProps): ReactElement | null {
+  const { dark } = useTheme();
   if (pointsInView(props).length === 0) return null;
   // Google's map view stops the app if it is made without a key.
   return Constants.expoConfig?.extra?.hasMapsKey ? (
-    <GoogleMap {...props} />
+    // It reads its theme only when it is made.
+    <GoogleMap key={String(dark)} {...props} />
   ) : (
     <Notice tone="neutral" icon="map" title="No map.">
       This copy of the app was built without a Google Maps key. Addresses, pins and distances still work.

@@ -1,9 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { routes } from "@shared/contract";
 import type { Listing } from "@shared/contract/views";
 import { metresBetween, pinOf, type Point } from "@shared/rules/distance";
-import { SIZES, type Size } from "@shared/rules/request";
+import { SIZES } from "@shared/rules/request";
 import { SECOND } from "@shared/rules/time";
 import { Button, Chips, EmptyState, HomeHeading, List, Notice, Text } from "@/components";
 import { RequestCard } from "@/components/request/RequestCard";
@@ -17,6 +17,7 @@ import { useSearchOrigin, type SearchOrigin } from "@/hooks/useSearchOrigin";
 import { keys } from "@/lib/query-keys";
 import { locationSettings } from "@/platform/location";
 import { askForLocation, useLocationAccess } from "@/stores/location-access";
+import { filterMarketplace, useMarketplaceFilters } from "@/stores/marketplace-filters";
 
 const RADII = [1, 5, 10, 25, 50].map((km) => ({ value: km, label: `${km} km` }));
 const SIZE_CHOICES = [
@@ -31,8 +32,7 @@ export function MarketplaceScreen(): ReactElement {
   const navigation = useAppNavigation();
   const focused = useIsFocused();
   const origin = useSearchOrigin(focused);
-  const [radius_km, setRadius] = useState(10);
-  const [size, setSize] = useState<Size>();
+  const { radius_km, size } = useMarketplaceFilters();
   const listings = usePagedList(
     keys.lists,
     routes.marketplace,
@@ -48,8 +48,18 @@ export function MarketplaceScreen(): ReactElement {
       header={
         <>
           <HomeHeading title="Marketplace" role="Operator" />
-          <Chips label="Radius" options={RADII} value={radius_km} onChange={setRadius} />
-          <Chips label="Size" options={SIZE_CHOICES} value={size} onChange={setSize} />
+          <Chips
+            label="Radius"
+            options={RADII}
+            value={radius_km}
+            onChange={(km) => filterMarketplace({ radius_km: km })}
+          />
+          <Chips
+            label="Size"
+            options={SIZE_CHOICES}
+            value={size}
+            onChange={(chosen) => filterMarketplace({ size: chosen })}
+          />
           <OriginNote source={origin.source} />
         </>
       }

@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from "node:crypto";
 import type { Notification } from "@notifee/react-native";
+import { Platform } from "react-native";
 import { device, fixAt, handlers, isGranted, type Permission } from "./device";
 import { server } from "./outside";
 
@@ -10,7 +11,8 @@ function status(permission: Permission) {
   const answered = device.asked.has(permission);
   return {
     granted,
-    canAskAgain: granted || !answered,
+    // Android asks again after one refusal, and iOS never does.
+    canAskAgain: granted || !answered || Platform.OS === "android",
     status: granted ? "granted" : answered ? "denied" : "undetermined",
   };
 }
@@ -24,8 +26,8 @@ function requirePermission(permission: Permission) {
   if (!isGranted(permission)) throw new Error(`No permission for ${permission}`);
 }
 
-function newFile() {
-  const uri = `file:///cache/${randomUUID()}.jpg`;
+function newFile(folder: string) {
+  const uri = `file:///cache/${folder}/${randomUUID()}.jpg`;
   device.files.add(uri);
   return uri;
 }
@@ -33,7 +35,7 @@ function newFile() {
 async function pick(source: "camera" | "library") {
   if (source === "camera") requirePermission("camera");
   device.pickers.push(source);
-  return { canceled: false, assets: [{ uri: newFile(), width: 4000, height: 3000 }] };
+  return { canceled: false, assets: [{ uri: newFile("ImagePicker"), width: 4000, height: 3000 }] };
 }
 
 class Entry {
@@ -67,7 +69,12 @@ class Entry {
   }
 }
 
-const bitmap = { width: 4000, height: 3000, release() {}, saveAsync: async () => ({ uri: newFile() }) };
+const bitmap = {
+  width: 4000,
+  height: 3000,
+  release() {},
+  saveAsync: async () => ({ uri: newFile("ImageManipulator") }),
+};
 const editor = { renderAsync: async () => bitmap, resize: (): object => editor, release() {} };
 
 const notificationSettings = async () => ({ authorizationStatus: isGranted("notifications") ? 1 : 0 });
@@ -127,7 +134,7 @@ export const DEVICE_MODULES: Record<string, object> = {
   "expo-print": {
     async printToFileAsync({ html }: { html: string }) {
       device.printed.push(html);
-      return { uri: newFile() };
+      return { uri: newFile("Print") };
     },
   },
   "expo-sharing": { shareAsync: async (uri: string) => void device.shared.push(uri) },
@@ -144,6 +151,7 @@ export const DEVICE_MODULES: Record<string, object> = {
       getNotificationSettings: notificationSettings,
       requestPermission: () => ask("notifications").then(notificationSettings),
       createChannel: async ({ id }: { id: string }) => id,
+      isChannelBlocked: async () => device.channelBlocked,
       displayNotification: async (notification: Notification) => void device.notifications.push(notification),
       cancelAllNotifications: async () => void (device.notifications = []),
       onForegroundEvent: (handler: typeof handlers.notification) => void (handlers.notification = handler),

@@ -20,6 +20,8 @@ const factoryFresh = () => ({
   printed: [] as string[],
   shared: [] as string[],
   notifications: [] as Notification[],
+  /** Android lets one kind of notification be switched off alone. */
+  channelBlocked: false,
   runningTasks: new Set<string>(),
 });
 

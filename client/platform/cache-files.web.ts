@@ -1,0 +1,2 @@
+/** A browser holds such files in memory only. */
+export function forgetCacheFiles(): void {}
