@@ -57,7 +57,7 @@ export async function createApp({ database, clock, logger, settings }: AppParts)
     maySee: ({ tokenHash }, requestId) => mayWatch(context, tokenHash, requestId),
   });
   const fanOut = await startFanOut(database.engine, hub);
-  const throttle = createThrottle(database.engine, rateLimitFactor);
+  const throttle = createThrottle(database.db, rateLimitFactor);
 
   app.disable("x-powered-by").set("trust proxy", trustProxy);
   app.use(observe(logger, clock), securityHeaders(mapTileUrl));

@@ -1,6 +1,6 @@
 import { RateLimiterRes } from "rate-limiter-flexible";
 import { RateLimited } from "../refusal";
-import type { Engine } from "../storage/database";
+import type { Db } from "../storage/database";
 import { sharedCounter } from "../storage/rate-limits";
 
 /** Calls, and the seconds that they are counted over. */
@@ -23,9 +23,9 @@ export interface Throttle {
   forgive(rate: Rate, key: string): Promise<void>;
 }
 
-export function createThrottle(engine: Engine, factor: number): Throttle {
+export function createThrottle(db: Db, factor: number): Throttle {
   const counter = (rate: Rate): ReturnType<typeof sharedCounter> =>
-    sharedCounter(engine, rate, Math.ceil(RATES[rate][0] * factor), RATES[rate][1]);
+    sharedCounter(db, rate, Math.ceil(RATES[rate][0] * factor), RATES[rate][1]);
   const counters = {
     writes: counter("writes"),
     uploads: counter("uploads"),

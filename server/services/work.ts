@@ -54,18 +54,17 @@ function isFinal({ body }: Refusal): boolean {
 
 async function settle(context: Context, attempt: Attempt, write: Write<string[]>): Promise<Outcome> {
   const { db } = context.database;
-  const earlier = (from: Db): Promise<Outcome | undefined> =>
-    findOutcome(from, attempt.account_id, attempt.key);
+  const earlier = (): Promise<Outcome | undefined> => findOutcome(db, attempt.account_id, attempt.key);
   const stamped = (result: string[] | Refusal): Attempt & Outcome & { created_at: string } => ({
     ...attempt,
     ...toOutcome(result),
     created_at: iso(context.clock()),
   });
 
+  const replay = await earlier();
+  if (replay) return replay;
   try {
     return await transact(context, async (work) => {
-      const replay = await earlier(work.tx);
-      if (replay) return replay;
       const outcome = stamped(await write(work));
       work.unawaited(insertOutcome(work.tx, outcome));
       return outcome;
@@ -78,7 +77,7 @@ async function settle(context: Context, attempt: Attempt, write: Write<string[]>
       });
     }
     // Whichever of two simultaneous calls with one key stored its outcome first answers for both.
-    const outcome = await earlier(db);
+    const outcome = await earlier();
     if (!outcome) throw error;
     return outcome;
   }

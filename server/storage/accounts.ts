@@ -1,5 +1,6 @@
 import { and, eq, gt, ne } from "drizzle-orm";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { accounts, notifications, profiles, sessions, writeOutcomes } from "./schema";
 import { pick, slot } from "./slots";
 

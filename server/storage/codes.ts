@@ -1,7 +1,8 @@
 import { and, eq, getTableColumns, gt, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Handover } from "@shared/rules/lifecycle";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { jsonRows } from "./json-rows";
 import type { RequestRow } from "./requests";
 import { handoverCodes, profiles, replacedCodes, requests } from "./schema";

@@ -1,9 +1,10 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type pg from "pg";
 import { isAfterAbort } from "./errors";
+import { gatherWrites, shareTrips } from "./round-trips";
 
 /** Somewhere to run a query: the pool, or the one connection of a transaction. */
-export type Db = NodePgDatabase;
+export type Db = NodePgDatabase & { $client: Pick<pg.Pool, "query"> };
 
 /** Either engine, behind the same driver. The embedded one has a single connection. */
 export interface Engine {
@@ -25,20 +26,9 @@ export interface Database {
   transaction<T>(work: (tx: Db, unawaited: Unawaited) => Promise<T>): Promise<T>;
 }
 
-/** A round trip costs more than most statements, so those issued without waiting leave in one write. */
-function gatherWrites(client: pg.PoolClient): pg.PoolClient {
-  const { stream } = (client as pg.PoolClient & Pick<pg.Client, "connection">).connection;
-  function query(...statement: Parameters<pg.PoolClient["query"]>): unknown {
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    return client.query(...statement);
-  }
-  return { query } as pg.PoolClient;
-}
-
 export function connect(engine: Engine): Database {
   // One Drizzle handle a connection, so that prepared queries outlive a transaction.
-  const handles = new WeakMap<pg.PoolClient, Db & { $client: pg.PoolClient }>();
+  const handles = new WeakMap<pg.PoolClient, Db>();
 
   async function transaction<T>(work: (tx: Db, unawaited: Unawaited) => Promise<T>): Promise<T> {
     const client = await engine.pool.connect();
@@ -66,20 +56,5 @@ export function connect(engine: Engine): Database {
     }
   }
 
-  return { engine, db: drizzle(engine.pool), transaction };
-}
-
-let statementCount = 0;
-
-/** A query that is built and planned once for each connection. */
-export function prepared<Statement>(
-  build: (db: Db) => { prepare(name: string): Statement },
-): (db: Db) => Statement {
-  const name = `s${++statementCount}`;
-  const statements = new WeakMap<Db, Statement>();
-  return (db) => {
-    const statement = statements.get(db) ?? build(db).prepare(name);
-    statements.set(db, statement);
-    return statement;
-  };
+  return { engine, db: drizzle({ client: shareTrips(engine.pool) }), transaction };
 }

@@ -1,5 +1,6 @@
 import { and, inArray, lte, not, sql } from "drizzle-orm";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { requests } from "./schema";
 import { pick, slot } from "./slots";
 

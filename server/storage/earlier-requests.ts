@@ -2,7 +2,8 @@ import { and, desc, eq, isNotNull, notInArray, sql } from "drizzle-orm";
 import type { KnownPlace, Recipient } from "@shared/contract/posting";
 import type { Pins } from "@shared/rules/distance";
 import type { Size } from "@shared/rules/request";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { requests } from "./schema";
 import { pick, slot } from "./slots";
 

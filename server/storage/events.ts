@@ -1,7 +1,8 @@
 import { and, eq, gt, sql, type SQL } from "drizzle-orm";
 import type { StatusEvent } from "@shared/contract/jobs";
 import type { EventKind } from "@shared/rules/lifecycle";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { profiles, statusEvents } from "./schema";
 import { only, pick, slot, slots } from "./slots";
 

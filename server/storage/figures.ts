@@ -1,7 +1,8 @@
 import { sql, type AnyColumn, type SQL } from "drizzle-orm";
 import type { Role } from "@shared/rules/lifecycle";
 import type { Bounds } from "@shared/rules/periods";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { otherPartyOf, ownedBy } from "./request-views";
 import { bids, profiles, requests } from "./schema";
 import { slot } from "./slots";

@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull, lt, lte, sql } from "drizzle-orm";
 import type { AlertKind } from "@shared/rules/alerts";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import type { RequestRow } from "./requests";
 import { notifications, requests } from "./schema";
 import { only, pick, slot } from "./slots";

@@ -1,6 +1,7 @@
 import { and, eq, getTableName } from "drizzle-orm";
 import pg from "pg";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { rootCause } from "./errors";
 import { writeOutcomes } from "./schema";
 import { pick, slot, slots } from "./slots";

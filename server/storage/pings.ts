@@ -1,6 +1,7 @@
 import { and, desc, eq, gt, gte, isNotNull, isNull, or, sql } from "drizzle-orm";
 import type { Ping } from "@shared/contract/jobs";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { locationPings, requests } from "./schema";
 import { pick, slot } from "./slots";
 

@@ -1,6 +1,7 @@
 import { and, eq, isNull } from "drizzle-orm";
 import type { Profile } from "@shared/contract/account";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { accounts, profiles } from "./schema";
 import { pick, slot } from "./slots";
 

@@ -1,17 +1,12 @@
 import { getTableName } from "drizzle-orm";
 import { RateLimiterPostgres } from "rate-limiter-flexible";
-import type { Engine } from "./database";
+import type { Db } from "./database";
 import { rateLimits } from "./schema";
 
 /** A counter that all servers share. */
-export function sharedCounter(
-  engine: Engine,
-  name: string,
-  points: number,
-  seconds: number,
-): RateLimiterPostgres {
+export function sharedCounter(db: Db, name: string, points: number, seconds: number): RateLimiterPostgres {
   return new RateLimiterPostgres({
-    storeClient: engine.pool,
+    storeClient: db.$client,
     storeType: "pool",
     tableName: getTableName(rateLimits),
     tableCreated: true,

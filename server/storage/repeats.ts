@@ -1,5 +1,6 @@
 import { and, eq, gte, sql } from "drizzle-orm";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { requests, STAGE } from "./schema";
 import { pick, slot } from "./slots";
 

@@ -1,5 +1,6 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
-import { prepared, type Db } from "./database";
+import type { Db } from "./database";
+import { prepared } from "./prepared";
 import { bids, requests } from "./schema";
 import { pick, slot, slots } from "./slots";
 
