@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
@@ -8,6 +9,8 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
+    // By default it leaves a core idle, which is half of a small machine.
+    maxWorkers: Math.min(availableParallelism(), 4),
     globalSetup: ["tests/support/gazetteer-setup.ts", "tests/support/empty-cluster-setup.ts"],
     projects: [
       { extends: true, test: { name: "unit", include: ["tests/unit/**/*.test.ts"] } },
@@ -15,6 +18,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: "embedded",
+          isolate: false,
           include: ["tests/integration/*.test.ts", "tests/integration/embedded/*.test.ts"],
         },
       },
@@ -22,6 +26,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: "postgres",
+          isolate: false,
           include: ["tests/integration/*.test.ts", "tests/integration/postgres/*.test.ts"],
           globalSetup: "tests/support/postgres-setup.ts",
         },

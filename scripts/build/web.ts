@@ -46,7 +46,7 @@ async function precompress(file: string): Promise<void> {
 }
 
 export async function buildWeb(): Promise<void> {
-  if (!runTool("expo", ["export", "--platform", "web", "--output-dir", WEB], { quiet: true })) {
+  if (!(await runTool("expo", ["export", "--platform", "web", "--output-dir", WEB], { quiet: true }))) {
     throw new Error("The web app could not be built.");
   }
   await rm(join(WEB, "metadata.json"));

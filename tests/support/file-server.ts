@@ -6,7 +6,7 @@ import { startServer, type ServerOptions } from "./server";
 export async function serverForFile(options: ServerOptions = {}) {
   const cluster = inject("postgresUrl");
   const server = await startServer({
-    source: cluster ? { url: await createDatabase(cluster) } : { memory: true },
+    source: cluster ? { url: await createDatabase(cluster) } : "borrowed",
     ...options,
   });
   afterAll(async () => {

@@ -4,16 +4,11 @@ import { packagePath } from "../../server/paths";
 
 type Environment = Record<string, string>;
 
-const FROM_SOURCE = [process.execPath, "--import", "tsx", packagePath("server/index.ts")];
-/** Starts several times as fast. `npm test` and `npm run bench` build it first. */
+/** `npm test` and `npm run bench` build it first. */
 export const BUILT = [process.execPath, packagePath("dist/courier.mjs")];
 
 /** Runs the real `courier` command. It inherits no setting, so it can never reach a developer's own database. */
-export function spawnCourier(
-  args: string[],
-  environment: Environment = {},
-  [program, ...before] = FROM_SOURCE,
-) {
+export function spawnCourier(args: string[], environment: Environment = {}, [program, ...before] = BUILT) {
   const child = spawn(program!, [...before, ...args], {
     cwd: packagePath("."),
     env: { PATH: process.env.PATH, PORT: "0", RATE_LIMIT_FACTOR: "100000", ...environment },

@@ -3,10 +3,11 @@ import type { AddressInfo } from "node:net";
 import pino from "pino";
 import { createApp, type AppParts } from "../../server/app";
 import { openDatabase, type DatabaseSource } from "../../server/storage/open";
+import { borrowDatabase } from "./spare-engine";
 import { worldAt } from "./world";
 
 export interface ServerOptions extends Partial<AppParts["settings"]> {
-  source?: DatabaseSource;
+  source?: DatabaseSource | "borrowed";
   /** Stops the clock at this time, so that a rule can be tried exactly on its bound. Otherwise it runs. */
   frozenAt?: string;
 }
@@ -27,7 +28,7 @@ export type TestServer = Awaited<ReturnType<typeof startServer>>;
 export async function startServer({ source = { memory: true }, frozenAt, ...settings }: ServerOptions = {}) {
   const clock = movableClock(frozenAt);
   const logLines: string[] = [];
-  const database = await openDatabase(source);
+  const database = await (source === "borrowed" ? borrowDatabase() : openDatabase(source));
   const app = await createApp({
     database,
     clock: clock.now,

@@ -56,7 +56,7 @@ export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
 
   async server({ serverOptions }, provide) {
-    const server = await startServer(serverOptions);
+    const server = await startServer({ source: "borrowed", ...serverOptions });
     await provide(server);
     await server.close();
   },
