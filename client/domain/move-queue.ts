@@ -100,17 +100,31 @@ export function refuse(queue: MoveQueue, move: QueuedMove, refusal: Refusal, dev
   return amend(queue, move.key, { state: "refused", refusal: { ...refusal, late } });
 }
 
-/** Sets or clears a job's photo. Its delivery, if queued, then says something new and is sent afresh. */
-export function withProof(
-  queue: MoveQueue,
-  requestId: string,
-  proof: Proof | undefined,
-  newKey: string,
-): MoveQueue {
+function setProof(queue: MoveQueue, requestId: string, proof: Proof | undefined): MoveQueue {
+  return { ...queue, proofs: { ...queue.proofs, [requestId]: proof } };
+}
+
+/** The server has the move, so its code, and a delivery's photo, need no longer be kept. */
+export function accept(queue: MoveQueue, move: QueuedMove): MoveQueue {
+  const accepted = amend(queue, move.key, { state: "accepted", code: undefined });
+  return move.step === "delivered" ? setProof(accepted, move.request_id, undefined) : accepted;
+}
+
+export function withoutJob(queue: MoveQueue, requestId: string): MoveQueue {
+  return without(setProof(queue, requestId, undefined), (move) => move.request_id === requestId);
+}
+
+/** Notes where an uploaded photo is, unless another has taken its place meanwhile. */
+export function withUpload(queue: MoveQueue, requestId: string, uploaded: Proof): MoveQueue {
+  return queue.proofs[requestId]?.key === uploaded.key ? setProof(queue, requestId, uploaded) : queue;
+}
+
+/** Sets a job's photo. Its delivery, if queued, then says something new and is sent afresh. */
+export function withProof(queue: MoveQueue, requestId: string, proof: Proof, newKey: string): MoveQueue {
   const delivery = movesOf(queue, requestId).find((move) => move.step === "delivered" && isPending(move));
-  const changed = { ...queue, proofs: { ...queue.proofs, [requestId]: proof } };
+  const changed = setProof(queue, requestId, proof);
   if (!delivery) return changed;
-  const mended = proof && delivery.refusal?.fault === "photo";
+  const mended = delivery.refusal?.fault === "photo";
   return amend(changed, delivery.key, {
     key: newKey,
     ...(mended && { state: "waiting", refusal: undefined }),

@@ -1,16 +1,12 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import { routes } from "@shared/contract";
 import type { Alert } from "@shared/contract/notifications";
 import { useProfile } from "@/contexts/SessionContext";
 import { alertScreen, alertTone, isSilenced } from "@/domain/alerts";
-import { api } from "@/lib/api";
 import { push, type PushedAlert } from "@/platform/push";
 import { onSignOut } from "@/stores/session";
-import { keepProfile } from "./useAccount";
 import { useAlerts } from "./useAlerts";
 import { openScreen, type Dispatcher } from "./useAppNavigation";
-import { useOnline } from "./useOnline";
-import { askForPush, usePushToken } from "./usePushPermission";
+import { usePushRegistration } from "./usePushPermission";
 import { useToast } from "./useToast";
 
 /** After a long silence the rest wait under the bell. */
@@ -18,30 +14,12 @@ const MOST_AT_ONCE = 3;
 
 onSignOut(push.dismissAll);
 
-function useRegistration(): void {
-  const token = usePushToken();
-  const online = useOnline();
-  const { push_id } = useProfile();
-  useEffect(() => {
-    if (push.asksAtStart) void askForPush();
-  }, []);
-
-  const store = useEffectEvent(() => {
-    // If it fails, it is tried again with the next connection.
-    if (token !== push_id)
-      api(routes.editProfile, { body: { push_id: token } }).then(keepProfile, () => undefined);
-  });
-  useEffect(() => {
-    if (token && online) store();
-  }, [token, online]);
-}
-
 /** Announces each new alert: as a notification, or as a banner where those are denied. */
 export function useAlertDelivery(navigation: Dispatcher, requestOnScreen: string | undefined): void {
   const profile = useProfile();
   const toast = useToast();
   const { first, isFetchedAfterMount, isSuccess } = useAlerts();
-  useRegistration();
+  usePushRegistration();
 
   const open = ({ kind, request_id }: PushedAlert): void =>
     openScreen(navigation, alertScreen(kind, profile.role), { id: request_id });

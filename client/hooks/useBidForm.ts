@@ -7,7 +7,7 @@ import { check } from "@shared/rules/problems";
 import { moneyText, readMoney } from "@/domain/typed-numbers";
 import type { ApiError } from "@/lib/api";
 import { serverNow } from "@/lib/clock";
-import { showRefusal } from "@/lib/form-errors";
+import { fieldErrors, showRefusal } from "@/lib/form-errors";
 import { useReadingPause } from "./useReadingPause";
 import { showRequest } from "./useRequest";
 import { useWrite } from "./useWrite";
@@ -37,10 +37,9 @@ function resolverFor(currency: string): Resolver<Typed, unknown, BidFields> {
       bidProblems(bid, { now: serverNow(), currency }),
     );
     if (value) return { values: value, errors: {} };
-    const messages = Object.entries({ ...problems, ...(amount.problem && { amount: amount.problem }) });
     return {
       values: {},
-      errors: Object.fromEntries(messages.map(([name, message]) => [name, { type: "rule", message }])),
+      errors: fieldErrors({ ...problems, ...(amount.problem && { amount: amount.problem }) }),
     };
   };
 }

@@ -14,6 +14,7 @@ import {
 } from "@/domain/move-queue";
 import { newKey } from "@/lib/api";
 import { sendJob, sendWaiting } from "@/lib/outbox";
+import { waitAtMost } from "@/lib/wait-at-most";
 import { feel } from "@/platform/haptics";
 import { forgetPhoto } from "@/platform/photos";
 import { moveQueue, useMoveQueue } from "@/stores/queues";
@@ -57,12 +58,7 @@ export function useJobRun(request: RequestDetail): JobRun {
     const saved = await save((now) =>
       enqueue(now, { ...made, key: newKey(), request_id: id, occurred_at: iso(Date.now()) }),
     );
-    if (saved && waitsForVerdict) {
-      await Promise.race([
-        sendJob(id).catch(() => undefined),
-        new Promise((resolve) => setTimeout(resolve, PATIENCE)),
-      ]);
-    }
+    if (saved && waitsForVerdict) await waitAtMost(PATIENCE, sendJob(id));
     setAsking(null);
     const outcome = movesOf(useMoveQueue.getState(), id).find(({ step }) => step === made.step);
     const unverified = outcome?.state === "waiting" && outcome.code && !outcome.verified;
@@ -71,10 +67,8 @@ export function useJobRun(request: RequestDetail): JobRun {
   };
 
   const setPhoto: JobRun["setPhoto"] = async (photo) => {
-    const replaced = queue.proofs[id]?.photo;
     const saved = await save((now) => withProof(now, id, { photo, key: newKey() }, newKey()));
-    const unused = saved ? replaced : photo;
-    if (unused) await forgetPhoto(unused);
+    if (!saved) await forgetPhoto(photo);
     return saved;
   };
 

@@ -13,7 +13,7 @@ import { requestQuery } from "./useRequest";
 /** What is under way: all of an Operator's jobs, or a Vendor's newest hundred. */
 export function useActiveRequests(): UseQueryResult<DeliveryRequest[]> {
   return useQuery({
-    queryKey: [...keys.lists, "active"],
+    queryKey: keys.activeRequests,
     queryFn: async ({ signal }) => {
       const query = { status: ACTIVE_STATUSES.join(), limit: LIMITS.maxPageSize };
       return (await api(routes.listRequests, { query, signal })).items;

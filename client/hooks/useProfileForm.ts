@@ -6,9 +6,9 @@ import type { Profile } from "@shared/contract/account";
 import type { Role } from "@shared/rules/lifecycle";
 import { formatPhone, readPhone } from "@shared/rules/phone";
 import { profileFields, profileProblems } from "@shared/rules/profile";
+import { keepProfile } from "@/lib/account";
 import { api, ApiError } from "@/lib/api";
 import { showRefusal } from "@/lib/form-errors";
-import { keepProfile } from "./useAccount";
 import { resolvePlace } from "./usePlaces";
 
 /** The phone is as typed, and is read once the base city has given its country. */

@@ -1,6 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { useForm, useWatch, type FieldErrors, type UseFormReturn } from "react-hook-form";
+import { useForm, useWatch, type UseFormReturn } from "react-hook-form";
 import { ENDS, type End } from "@shared/rules/distance";
 import type { Problems } from "@shared/rules/problems";
 import type { RequestContext, RequestFields } from "@shared/rules/request";
@@ -19,6 +19,7 @@ import {
 } from "@/domain/request-form";
 import { ApiError } from "@/lib/api";
 import { serverNow } from "@/lib/clock";
+import { fieldErrors } from "@/lib/form-errors";
 import { useOnline } from "./useOnline";
 import { usePhotoUpload, type PhotoUpload } from "./usePhotoUpload";
 import { resolvePlace } from "./usePlaces";
@@ -70,13 +71,11 @@ export function useWizard({ values, step: firstStep, currency, before }: Options
   const form = useForm<RequestForm>({
     defaultValues: values,
     resolver: (typed) => {
-      const errors: FieldErrors<RequestForm> = Object.fromEntries(
-        Object.entries(read(typed).problems ?? {})
-          // Offline, an address cannot be looked up yet, and that must not hold up the rest.
-          .filter(([, message]) => message !== NO_PIN || onlineManager.isOnline())
-          .map(([name, message]) => [name, { type: "rule", message }]),
+      // Offline, an address cannot be looked up yet, and that must not hold up the rest.
+      const problems = Object.entries(read(typed).problems ?? {}).filter(
+        ([, message]) => message !== NO_PIN || onlineManager.isOnline(),
       );
-      return { values: {}, errors };
+      return { values: {}, errors: fieldErrors(Object.fromEntries(problems)) };
     },
   });
 

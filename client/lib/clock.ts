@@ -16,3 +16,22 @@ export function correctClock(serverTime: number, sentAt: number): void {
     usePreferences.setState({ clockOffset: Math.round(offset) });
   }
 }
+
+/** Calls `onTick` on each whole `step` of the server's clock, and when it is corrected. Returns what stops it. */
+export function followClock(step: number, onTick: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const schedule = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(tick, step - (serverNow() % step));
+  };
+  const tick = (): void => {
+    schedule();
+    onTick();
+  };
+  schedule();
+  const unsubscribe = usePreferences.subscribe(tick);
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}

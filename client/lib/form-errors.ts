@@ -1,5 +1,13 @@
-import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
+import type { FieldError, FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
+import type { Problems } from "@shared/rules/problems";
 import type { ApiError } from "./api-error";
+
+/** The shared rules' verdict, as a resolver gives it. */
+export function fieldErrors(problems: Problems): Record<string, FieldError> {
+  return Object.fromEntries(
+    Object.entries(problems).map(([name, message]) => [name, { type: "rule", message }]),
+  );
+}
 
 /** Puts a refusal under the fields that it names, or else on the form as `errors.root`. */
 export function showRefusal<Values extends FieldValues>(

@@ -6,6 +6,7 @@ export const keys = {
   everyRequest: ["request"] as const,
   /** Every list and figure. */
   lists: ["lists"] as const,
+  activeRequests: ["lists", "active"] as const,
   addressBook: ["address book"] as const,
   alerts: ["alerts"] as const,
   profile: ["profile"] as const,

@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type { InfiniteData } from "@tanstack/react-query";
 import type { PersistedClient, PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
+import { answersToSave } from "./answers-to-save";
 import { isGone } from "./api-error";
 import { CACHE_LIFE } from "./query-client";
 import { keys } from "./query-keys";
@@ -15,8 +16,6 @@ const SAVED_KINDS = new Set<unknown>([
   keys.addressBook[0],
 ]);
 const SAVED_PAGES = 5;
-/** Android cannot read back a stored value of over 2 MB, and a browser has 5 MB for everything. */
-const SAVED_CHARACTERS = 900_000;
 
 function firstPages(data: unknown): unknown {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
@@ -25,16 +24,8 @@ function firstPages(data: unknown): unknown {
     : data;
 }
 
-/** Keeps the most recent answers that fit. A failed refetch is not saved: its data still is. */
 function serialize(client: PersistedClient): string {
-  let room = SAVED_CHARACTERS;
-  const queries = [...client.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .map((query) => ({
-      ...query,
-      state: { ...query.state, status: "success", error: null, fetchFailureReason: null },
-    }))
-    .filter((query) => (room -= JSON.stringify(query).length) >= 0);
+  const queries = answersToSave(client.clientState.queries);
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 

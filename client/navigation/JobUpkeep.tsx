@@ -4,7 +4,8 @@ import { Badge } from "@/components/Badge";
 import { useProfile } from "@/contexts/SessionContext";
 import { openScreen, type Dispatcher } from "@/hooks/useAppNavigation";
 import { useJobs } from "@/hooks/useJobs";
-import { useOperatorQueues, useSavedJobs } from "@/hooks/useJobUpkeep";
+import { useOperatorQueues } from "@/hooks/useOperatorQueues";
+import { useSavedJobs } from "@/hooks/useSavedJobs";
 import { useToast } from "@/hooks/useToast";
 
 interface Props {

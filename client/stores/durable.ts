@@ -18,7 +18,7 @@ export function durable<State extends object>(
   name: string,
   version: number,
   empty: State,
-  discard?: (state: State) => Promise<unknown>,
+  afterChange?: (before: State, after: State) => Promise<unknown>,
 ): Durable<State> {
   const useStore = create<State>(() => empty);
   const encode = (state: State): string => JSON.stringify({ version, state });
@@ -32,6 +32,7 @@ export function durable<State extends object>(
     if (after === encode(empty)) await AsyncStorage.removeItem(name);
     else if (after !== before) await AsyncStorage.setItem(name, after);
     if (after !== encode(useStore.getState())) useStore.setState(JSON.parse(after).state, true);
+    if (after !== before) await afterChange?.(saved.state, useStore.getState());
     return useStore.getState();
   }
 
@@ -42,10 +43,6 @@ export function durable<State extends object>(
   }
 
   const read = (): Promise<State> => change((state) => state);
-  onSignOut(async () => {
-    const left = await read();
-    await change(() => empty);
-    await discard?.(left);
-  });
+  onSignOut(() => change(() => empty));
   return { useStore, read, change };
 }

@@ -114,6 +114,7 @@ test("an Operator signs up, bids, wins, and delivers against both codes while sh
   );
   await eventually(() => expect(device.runningTasks.size).toBe(0));
   expect(device.pickers).toEqual(["camera"]);
+  await eventually(() => expect([...device.files].filter((uri) => uri.includes("documents"))).toEqual([]));
 
   await tap("Back to jobs");
   await tap("Metrics", "tab");

@@ -16,7 +16,7 @@ import {
   type MoveQueue,
   type NewMove,
 } from "@/domain/move-queue";
-import { oneAtATime } from "@/lib/outbox/one-at-a-time";
+import { oneAtATime } from "@/lib/one-at-a-time";
 
 const NOON = Date.UTC(2031, 2, 17, 12);
 const at = (minutes: number) => iso(NOON + minutes * MINUTE);

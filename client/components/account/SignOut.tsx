@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { signOut } from "@/hooks/useAccount";
 import { useWaiting } from "@/hooks/useWaiting";
+import { signOut } from "@/lib/account";
 import { ConfirmDialog } from "../ConfirmDialog";
 
 /** Gives its child a function that asks, and then signs out. */

@@ -8,7 +8,7 @@ import { loadSession } from "@/stores/session";
 import { api, ApiError } from "../api";
 import { backoff } from "../backoff";
 import { serverNow } from "../clock";
-import { oneAtATime } from "./one-at-a-time";
+import { oneAtATime } from "../one-at-a-time";
 import { finalAnswer, sendMoves } from "./send-moves";
 
 const LONGEST_WAIT = 30 * SECOND;

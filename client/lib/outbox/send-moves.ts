@@ -2,6 +2,7 @@ import { routes } from "@shared/contract";
 import { isDetail, type RequestDetail, type RequestView } from "@shared/contract/views";
 import { LIFECYCLE } from "@shared/rules/lifecycle";
 import {
+  accept,
   amend,
   hasHappened,
   isPending,
@@ -9,12 +10,12 @@ import {
   refuse,
   without,
   withProof,
+  withUpload,
   type MoveQueue,
   type Proof,
   type QueuedMove,
   type Refusal,
 } from "@/domain/move-queue";
-import { forgetPhoto } from "@/platform/photos";
 import { moveQueue } from "@/stores/queues";
 import { api, ApiError, newKey } from "../api";
 import { serverNow } from "../clock";
@@ -28,25 +29,18 @@ export function finalAnswer(error: unknown): ApiError {
   throw error;
 }
 
-async function show(request: RequestView, move: QueuedMove): Promise<void> {
+async function showAnswer(request: RequestView, move: QueuedMove): Promise<void> {
   // An answer can arrive after its account has signed out, which empties the queue.
   if (movesOf(await moveQueue.read(), move.request_id).length === 0) return;
   await queryClient.cancelQueries({ queryKey: keys.detail(request.id) });
   queryClient.setQueryData(keys.detail(request.id), request);
 }
 
-async function accept(move: QueuedMove): Promise<void> {
-  let spent: Proof | undefined;
-  await moveQueue.change((queue) => {
-    const accepted = amend(queue, move.key, { state: "accepted", code: undefined });
-    if (move.step !== "delivered") return accepted;
-    spent = queue.proofs[move.request_id];
-    return { ...accepted, proofs: { ...queue.proofs, [move.request_id]: undefined } };
-  });
-  if (spent) await forgetPhoto(spent.photo);
+function markAccepted(move: QueuedMove): Promise<MoveQueue> {
+  return moveQueue.change((queue) => accept(queue, move));
 }
 
-function reject(move: QueuedMove, fault: Refusal["fault"], message: string): Promise<MoveQueue> {
+function markRefused(move: QueuedMove, fault: Refusal["fault"], message: string): Promise<MoveQueue> {
   return moveQueue.change((queue) => refuse(queue, move, { fault, message }, Date.now()));
 }
 
@@ -66,26 +60,22 @@ async function settleRefusal(move: QueuedMove, error: ApiError): Promise<unknown
     countTry(move, error.details);
     await moveQueue.change((queue) => amend(queue, move.key, { locked_until }));
     // With no try spent, the code was not even looked at, and goes again when the lock ends.
-    return attempts_left === undefined && locked_until ? undefined : reject(move, "code", error.message);
+    return attempts_left === undefined && locked_until ? undefined : markRefused(move, "code", error.message);
   }
   const request = await api(routes.getRequest, { params: { id: move.request_id } }).catch(finalAnswer);
   if (!(request instanceof ApiError)) {
-    await show(request, move);
-    if (isDetail(request) && hasHappened(move.step, request)) return accept(move);
+    await showAnswer(request, move);
+    if (isDetail(request) && hasHappened(move.step, request)) return markAccepted(move);
   }
   // Arriving is optional, and must not hold back a pickup that the server needs to hear of.
   if (move.step === "arrived")
     return moveQueue.change((queue) => without(queue, ({ key }) => key === move.key));
-  return reject(move, "step", error.message);
+  return markRefused(move, "step", error.message);
 }
 
 async function upload(requestId: string, proof: Proof): Promise<void> {
   const path = await uploadPhoto(proof.photo, { key: proof.key });
-  await moveQueue.change((queue) =>
-    queue.proofs[requestId]?.key === proof.key
-      ? { ...queue, proofs: { ...queue.proofs, [requestId]: { ...proof, path } } }
-      : queue,
-  );
+  await moveQueue.change((queue) => withUpload(queue, requestId, { ...proof, path }));
 }
 
 /** Sends one job's moves in order, until none is left or one must wait. Throws if the server has not decided. */
@@ -105,7 +95,7 @@ export async function sendMoves(id: string): Promise<void> {
     const { key, step, code, reason, occurred_at } = move;
     const { needsPhoto } = LIFECYCLE[step];
     if (needsPhoto && proof && !proof.path) {
-      await upload(id, proof).catch((error) => reject(move, "photo", finalAnswer(error).message));
+      await upload(id, proof).catch((error) => markRefused(move, "photo", finalAnswer(error).message));
       justUploaded = true;
       continue;
     }
@@ -113,15 +103,15 @@ export async function sendMoves(id: string): Promise<void> {
     const body = { step, code, reason, occurred_at, proof_photo_path: needsPhoto && proof?.path };
     const answer = await api(routes.move, { params: { id }, body, key }).catch(finalAnswer);
     if (!(answer instanceof ApiError)) {
-      await show(answer, move);
-      await accept(move);
+      await showAnswer(answer, move);
+      await markAccepted(move);
     } else if (!answer.fields.proof_photo_path) {
       await settleRefusal(move, answer);
     } else if (proof && !justUploaded) {
       // The server clears away a photo that nothing has used for a while.
       await moveQueue.change((now) => withProof(now, id, { photo: proof.photo, key: newKey() }, newKey()));
     } else {
-      await reject(move, "photo", answer.fields.proof_photo_path);
+      await markRefused(move, "photo", answer.fields.proof_photo_path);
     }
     void refresh(keys.request(id));
     void refresh(keys.lists);

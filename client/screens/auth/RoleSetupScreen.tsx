@@ -7,8 +7,8 @@ import { ProfileFields } from "@/components/account/ProfileFields";
 import { RoleCard } from "@/components/account/RoleCard";
 import { ThemeProvider } from "@/contexts/ThemeContext";
 import { ROLE_WORDS } from "@/domain/status";
-import { signOut } from "@/hooks/useAccount";
 import { useProfileForm } from "@/hooks/useProfileForm";
+import { signOut } from "@/lib/account";
 
 export function RoleSetupScreen(): ReactElement {
   // One form for both roles, so that changing one's mind loses nothing typed.
