@@ -38,11 +38,7 @@ const config: ExpoConfig = {
     // The location task is a persisted job, which Android schedules only with RECEIVE_BOOT_COMPLETED.
     permissions: ["android.permission.POST_NOTIFICATIONS", "android.permission.RECEIVE_BOOT_COMPLETED"],
     // Expo's template and notifee declare these for things that the app never does.
-    blockedPermissions: [
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "android.permission.SCHEDULE_EXACT_ALARM",
-      "android.permission.USE_FULL_SCREEN_INTENT",
-    ],
+    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW", "android.permission.SCHEDULE_EXACT_ALARM"],
   },
   web: { bundler: "metro", output: "single", favicon: "./client/assets/favicon.png" },
   plugins: [

@@ -85,7 +85,7 @@ test("an Operator signs up, bids, wins, and delivers against both codes while sh
   await tap(/A signed contract/);
   await type("Amount", "12,50");
   await tap("Place bid");
-  await see("Your bid");
+  await see("Bid placed");
 
   const [bid] = (await vendor.ok(routes.listRequestBids, { params })).items;
   expect(bid!.amount).toBe(12.5);
