@@ -11,6 +11,7 @@ services:
       PUBLIC_URL: https://${DOMAIN:?Set DOMAIN in .env}
       TRUST_PROXY: "1"
       MAP_TILE_URL: ${MAP_TILE_URL:-}
+      MAP_TILE_CREDIT: ${MAP_TILE_CREDIT:-}
       RATE_LIMIT_FACTOR: ${RATE_LIMIT_FACTOR:-}
       LOG_LEVEL: ${LOG_LEVEL:-}
     depends_on:

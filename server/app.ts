@@ -28,6 +28,7 @@ export interface AppParts {
     trustProxy?: boolean | number | string;
     rateLimitFactor: number;
     mapTileUrl?: string | null;
+    mapTileCredit?: string | null;
   };
 }
 
@@ -40,7 +41,13 @@ export interface App {
 }
 
 export async function createApp({ database, clock, logger, settings }: AppParts): Promise<App> {
-  const { publicUrl, trustProxy = false, rateLimitFactor, mapTileUrl = null } = settings;
+  const {
+    publicUrl,
+    trustProxy = false,
+    rateLimitFactor,
+    mapTileUrl = null,
+    mapTileCredit = null,
+  } = settings;
   const app = express();
   // Longer than proxies keep an idle connection, or one could send a call down it just as we close it.
   const server = createServer({ keepAliveTimeout: 130_000 }, app);
@@ -61,7 +68,13 @@ export async function createApp({ database, clock, logger, settings }: AppParts)
 
   app.disable("x-powered-by").set("trust proxy", trustProxy);
   app.use(observe(logger, clock), securityHeaders(mapTileUrl));
-  const kit = { on: createRegistry(app.router, context, throttle), context, throttle, mapTileUrl };
+  const kit = {
+    on: createRegistry(app.router, context, throttle),
+    context,
+    throttle,
+    mapTileUrl,
+    mapTileCredit,
+  };
   for (const register of ROUTE_MODULES) register(kit);
   app.use(webApp(packagePath("dist/web")), (_request, _response, next) => next(notFound("route")));
   app.use(answerErrors(logger));

@@ -47,6 +47,7 @@ const Environment = z.object({
       "must look like https://tiles.example.com/{z}/{x}/{y}.png",
     )
     .optional(),
+  MAP_TILE_CREDIT: z.string().optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info"),
 });
 
@@ -67,4 +68,12 @@ export function databaseSource({
   DATA_DIR,
 }: Settings): Exclude<DatabaseSource, { memory: true }> {
   return DATABASE_URL ? { url: DATABASE_URL } : { directory: resolve(DATA_DIR) };
+}
+
+/** What the map prints over its tiles. Unless it is set, it names where they come from. */
+export function tileCredit({ MAP_TILE_URL, MAP_TILE_CREDIT }: Settings): string | null {
+  if (!MAP_TILE_URL) return null;
+  const { hostname } = new URL(MAP_TILE_URL.replace("{s}.", ""));
+  const isOpenStreetMap = /(^|\.)openstreetmap\.\w+$/.test(hostname);
+  return MAP_TILE_CREDIT ?? (isOpenStreetMap ? "© OpenStreetMap contributors" : `Map: ${hostname}`);
 }

@@ -1,6 +1,8 @@
 import type { Place } from "@shared/contract/geo";
 import type { KnownPlace } from "@shared/contract/posting";
 import type { Point } from "@shared/rules/distance";
+import { readPin, splitLink } from "@shared/rules/pin";
+import { placeName } from "@shared/rules/place-name";
 import { foldText } from "@shared/rules/text";
 
 /** A pin, with the address that it was set for. */
@@ -31,17 +33,20 @@ export function pinFor(address: string, pin: AddressPin | null): AddressPin | nu
   return holds ? { ...pin, address: address.trim(), townOnly: false } : null;
 }
 
-export function foundPin({ address, lat, lng, precision, area, region, town_only }: Place): AddressPin {
-  if (precision === "exact") return { address, lat, lng, kind: "door" };
-  const town = region && region !== area ? `${area}, ${region}` : area;
-  return { address, lat, lng, kind: "centre", town, townOnly: town_only };
+/** `home` is the Vendor's country. */
+export function foundPin(place: Place, home: string): AddressPin {
+  const { address, lat, lng } = place;
+  if (place.precision === "exact") return { address, lat, lng, kind: "door" };
+  return { address, lat, lng, kind: "centre", town: placeName(place, home), townOnly: place.town_only };
+}
+
+/** A map link in an address is its pin, and only the words around it are the address. Null if it has none. */
+export function linkedPin(typed: string): AddressPin | null {
+  const { link, words } = splitLink(typed);
+  const point = link ? readPin(link)?.value : undefined;
+  return point ? { ...point, address: words, kind: "door" } : null;
 }
 
 export function knownPin({ address, lat, lng, precision }: KnownPlace): AddressPin {
   return { address, lat, lng, kind: precision === "exact" ? "door" : "guess" };
-}
-
-/** "Leeds, England, United Kingdom": enough to tell towns of one name apart. */
-export function placeName({ area, region }: Place): string {
-  return [...new Set([area, region])].filter(Boolean).join(", ");
 }

@@ -42,10 +42,10 @@ export function faultsOf({ errors }: ImportRow): string[] {
   );
 }
 
-/** The defaults that some row has a use for: it has no pickup, or lacks a day or a time of day. */
-export function missingFromRows(rows: ImportRow[]): { pickup: boolean; times: boolean } {
-  return {
-    pickup: rows.some(({ lacks }) => lacks.includes("pickup_address")),
-    times: rows.some(({ lacks }) => lacks.includes("pickup_from") || lacks.includes("deliver_by")),
-  };
+/** All that is wrong with the row is what it leaves out, and one answer above the list settles that for all. */
+export function awaitsDefaults({ errors, lacks, cells }: ImportRow): boolean {
+  const fields = Object.keys(errors);
+  return (
+    fields.length > 0 && fields.every((field) => lacks.some((lacked) => lacked === field && !cells[lacked]))
+  );
 }

@@ -19,7 +19,7 @@ import { DECIMAL_MARK } from "./format";
 import { NO_TIMES, soonTimes, type Times } from "./time-presets";
 import { moneyText, readMoney } from "./typed-numbers";
 
-/** A request as it is being typed. A draft stores this, so a change to it needs a new draft version. */
+/** A request as it is being typed. A draft and an unsaved edit store this, so a change to it needs a new version of each. */
 export interface RequestForm extends Times {
   pickup_address: string;
   pickup_pin: AddressPin | null;
@@ -177,6 +177,16 @@ export function formToEdit(request: DeliveryRequest): RequestForm {
     bidding_closes_at: bidding_closes_at === pickup_from ? "" : bidding_closes_at,
     budget: moneyText(request.budget, request.currency),
   };
+}
+
+/** The fields of a form that are no longer as the request has them. */
+export function editsIn(form: RequestForm, request: DeliveryRequest): Partial<RequestForm> {
+  const before = formToEdit(request);
+  return Object.fromEntries(
+    Object.entries(form).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name as FormFieldName]),
+    ),
+  );
 }
 
 /** The same parcel, to go soon and with as long to get there. */

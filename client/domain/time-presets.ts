@@ -1,14 +1,11 @@
 import { LIMITS } from "@shared/rules/limits";
-import { HOUR, iso, MINUTE } from "@shared/rules/time";
+import { HOUR, iso } from "@shared/rules/time";
+import { MORNING, SLACK, soon, usualWindow } from "@shared/rules/usual-times";
 import { fromWallTime, wallDate, wallTime } from "@shared/rules/wall-time";
 
 export type Preset = "soon" | "later" | "tomorrow";
 
-/** How long the Vendor may dwell on the form before "Soon" is too soon for the server. */
-const SLACK = 15 * MINUTE;
-const MORNING = "09:00";
 const LAST_PICKUP_HOUR = "20";
-const METRES_AN_HOUR = 50_000;
 
 export interface Times {
   /** The preset that these came from, until a time is set by hand. */
@@ -29,10 +26,6 @@ export const NO_TIMES: Times = {
   bidding_closes_at: "",
 };
 
-function soon(now: number): number {
-  return Math.ceil((now + LIMITS.pickupLead + SLACK) / (5 * MINUTE)) * 5 * MINUTE;
-}
-
 /** The presets that make sense now, each with its pickup time. */
 export function presetsAt(now: number, zone: string): { value: Preset; label: string; pickup: number }[] {
   const later = `${wallTime(now + 3 * HOUR, zone).slice(0, 13)}:00`;
@@ -48,11 +41,6 @@ export function presetsAt(now: number, zone: string): { value: Preset; label: st
       pickup: fromWallTime(`${wallDate(now, zone, 1)}T${MORNING}`, zone),
     },
   ];
-}
-
-/** Two hours, and longer for a long way. */
-export function usualWindow(metres: number | null): number {
-  return (2 + Math.floor((metres ?? 0) / METRES_AN_HOUR)) * HOUR;
 }
 
 export function presetTimes(preset: Preset, pickup: number, window: number): Times {

@@ -5,10 +5,10 @@ import { HOUR } from "@shared/rules/time";
 import { api } from "@/lib/api";
 import { queryClient } from "@/lib/query-client";
 
-/** The host's own map tiles, if it has any. */
-export function useTileUrl(): string | null {
+/** The host's own map tiles, if it has any, and the credit that they ask for. */
+export function useTiles(): { url: string | null; credit: string | null } {
   const config = useQuery({ queryKey: ["config"], queryFn: () => api(routes.config), staleTime: HOUR });
-  return config.data?.map_tile_url ?? null;
+  return { url: config.data?.map_tile_url ?? null, credit: config.data?.map_tile_credit ?? null };
 }
 
 export function fetchMapTowns(bounds: MapBounds): Promise<MapTown[]> {

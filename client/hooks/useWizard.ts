@@ -5,7 +5,7 @@ import { ENDS, type End } from "@shared/rules/distance";
 import type { Problems } from "@shared/rules/problems";
 import type { RequestContext, RequestFields } from "@shared/rules/request";
 import { useProfile } from "@/contexts/SessionContext";
-import { foundPin, pinFor } from "@/domain/address-pin";
+import { foundPin, linkedPin, pinFor } from "@/domain/address-pin";
 import {
   atFormFields,
   needsLookup,
@@ -81,14 +81,21 @@ export function useWizard({ values, step: firstStep, currency, before }: Options
 
   const isWrong = (name: FormFieldName): boolean => form.getFieldState(name).invalid;
 
+  const fill: Wizard["fill"] = (changes) => {
+    for (const [name, value] of Object.entries(changes)) form.setValue(name as FormFieldName, value);
+  };
+
   const findPin = async (end: End): Promise<void> => {
     const address = form.getValues(`${end}_address`).trim();
+    const linked = linkedPin(address);
+    if (linked) return fill({ [`${end}_pin`]: linked, [`${end}_address`]: linked.address });
     const isSought = needsLookup(form.getValues(), end) && onlineManager.isOnline();
     const place = isSought ? await resolvePlace(address) : null;
     // The Vendor may have typed on, or chosen a pin, while the server was asked.
     const typed = form.getValues();
     const pin =
-      standingPin(typed, end) ?? pinFor(typed[`${end}_address`], place && foundPin({ ...place, address }));
+      standingPin(typed, end) ??
+      pinFor(typed[`${end}_address`], place && foundPin({ ...place, address }, country));
     if (pin) form.setValue(`${end}_pin`, pin);
   };
   const locate = (end: End): void => void findPin(end).catch(() => undefined);
@@ -153,9 +160,7 @@ export function useWizard({ values, step: firstStep, currency, before }: Options
     busy,
     failure,
     locate,
-    fill: (changes) => {
-      for (const [name, value] of Object.entries(changes)) form.setValue(name as FormFieldName, value);
-    },
+    fill,
     goTo: (chosen) => {
       setFailure(null);
       setFromReview(step === STEP.review && chosen < STEP.time);

@@ -21,4 +21,5 @@ Settings, from the environment:
   TRUST_PROXY            How many proxies are in front, or their addresses. Default: none.
   RATE_LIMIT_FACTOR      Multiplies every rate limit. Default: 1.
   MAP_TILE_URL           Tiles for the web map, such as https://tiles.example.com/{z}/{x}/{y}.png.
+  MAP_TILE_CREDIT        The credit that the map prints for them. Default: their host's name.
   LOG_LEVEL              debug, info, warn, error or silent. Default: info.`;

@@ -5,7 +5,7 @@ import { createApp } from "../app";
 import { startDemo } from "../demo";
 import { HostError, reasonOf } from "../host-error";
 import { describeFault } from "../routes/http/observe";
-import type { Settings } from "../settings";
+import { tileCredit, type Settings } from "../settings";
 import { hangUpOnSilence } from "../storage/engines/postgres";
 import { openDatabase, type DatabaseSource } from "../storage/open";
 import { listenForTasks } from "./control";
@@ -46,6 +46,7 @@ export async function serve(settings: Settings, source: DatabaseSource, withDemo
         trustProxy: settings.TRUST_PROXY,
         rateLimitFactor: settings.RATE_LIMIT_FACTOR,
         mapTileUrl: settings.MAP_TILE_URL,
+        mapTileCredit: tileCredit(settings),
       },
     });
     closers.push(app.close);

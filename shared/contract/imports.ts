@@ -61,6 +61,8 @@ export type ImportColumn = z.output<typeof ImportColumn>;
 const ImportPreview = z.object({
   rows: z.array(ImportRow),
   notes: z.array(z.string()),
+  /** The file is in a code page that it does not name, and a note asks for its letters to be checked. */
+  letters_guessed: z.boolean(),
   columns: z.array(ImportColumn),
   /** The order that was taken, if the file's dates could be read either way. */
   date_order: z.enum(DATE_ORDERS).nullable(),

@@ -17,7 +17,7 @@ export const serviceRoutes = {
     path: "/config",
     summary: "The host's settings that the app needs",
     access: "account",
-    output: z.object({ map_tile_url: z.string().nullable() }),
+    output: z.object({ map_tile_url: z.string().nullable(), map_tile_credit: z.string().nullable() }),
   }),
   openApi: route({
     method: "get",

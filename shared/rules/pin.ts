@@ -80,6 +80,15 @@ function readLink(link: string, near: Point | undefined): Reading<Point> {
   );
 }
 
+/** The first link in a text, and the words around it. */
+export function splitLink(typed: string): { link: string | undefined; words: string } {
+  const link = LINK.exec(typed)?.[0];
+  const parts = link
+    ? typed.split(link).map((part) => part.replace(/^[\s,]+|(?<![\s,])[\s,]+$/g, ""))
+    : [typed];
+  return { link, words: parts.filter(Boolean).join(", ").trim() };
+}
+
 /** The town written beside a short plus code, which says where on earth the code is. */
 export function plusCodeTown(typed: string): string | undefined {
   const code = LINK.test(typed) ? undefined : PLUS_CODE.exec(typed)?.[1];

@@ -13,7 +13,7 @@ export type Size = (typeof SIZES)[number];
 export const PRECISIONS = ["exact", "city"] as const;
 
 export const ADDRESS_NOT_FOUND = "Address not found";
-export const NEEDS_STREET_OR_PIN = "That is only a town. Add the street, or put the pin on the door.";
+export const NEEDS_STREET_OR_PIN = "That is only a town. Add the street, or an exact pin.";
 
 export const photoPath = z.string().regex(/^[0-9a-f]{32}\.jpg$/, "Upload the photo, then give its path.");
 
@@ -59,7 +59,7 @@ function routeProblems(request: Partial<RequestFields>): Problems {
   const bothOnCentre = request.pickup_precision === "city" && request.dropoff_precision === "city";
   return {
     dropoff_address: bothOnCentre
-      ? "Both pins are on the centre of the same town. Move one to its door, or give its coordinates."
+      ? "Both pins are on the centre of the same town. Give one of them an exact pin."
       : `The drop-off must be more than ${LIMITS.minRouteMetres} m from the pickup. Check both pins.`,
   };
 }

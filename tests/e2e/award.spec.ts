@@ -184,7 +184,7 @@ test("cancelling after the award takes a reason, and the Operator reads it at on
 
   await expect(statusLog(page)).toContainText(/Cancelled.*The customer will collect it.*Kirkgate Books/);
   await expect(page.getByRole("group", { name: "Pickup code" })).toHaveCount(0);
-  await expect(theirs.getByText("This request was cancelled. The customer will collect it")).toBeVisible();
+  await expect(theirs.getByText("This request was cancelled. “The customer will collect it”")).toBeVisible();
 });
 
 test("Acceptance check 11: Cancel locked", async ({ server, open }) => {

@@ -6,10 +6,10 @@ import { expect, expectAccessible, screenshot, test } from "./support";
 const mapOn = (page: Page) => page.getByRole("group", { name: "Map", exact: true });
 const marker = (page: Page, name: string) => mapOn(page).getByRole("img", { name, exact: true });
 
-async function dragDropoffPin(page: Page) {
+async function dragDropoffPin(page: Page, advice: string) {
   await page.getByLabel("Drop-off address").fill("12 Dock Rd, Bradford");
   await page.getByRole("option").first().click();
-  await expect(page.getByText("This pin is on the centre of Bradford")).toBeVisible();
+  await expect(page.getByText("This pin is on the centre of Bradford")).toContainText(advice);
   await marker(page, "Drop-off pin").hover();
   const before = (await marker(page, "Drop-off pin").boundingBox())!;
   await page.mouse.down();
@@ -22,17 +22,23 @@ test("with no tiles the map names the towns around, and a dragged pin stays a gu
   open,
 }) => {
   const page = await open(await server.vendor(), "/vendor/post");
-  await dragDropoffPin(page);
+  await dragDropoffPin(page, "address. Paste a pin");
   await expect(page.getByText("This pin is approximate")).toBeVisible();
   await expect(mapOn(page)).toContainText("Bradford");
   await expectAccessible(page);
   await screenshot(page, "map-pin");
+
+  const address = page.getByLabel("Drop-off address");
+  await address.fill("https://www.google.com/maps/@53.7985,-1.7468,17z");
+  await expect(address).toHaveValue("");
+  await address.pressSequentially("Unit 4");
+  await expect(page.getByText("This pin is exact")).toBeVisible();
 });
 
 test.describe("with the host's tiles", () => {
-  test.use({ serverOptions: { mapTileUrl: "/tiles/{z}/{x}/{y}.png" } });
+  test.use({ serverOptions: { mapTileUrl: "/tiles/{z}/{x}/{y}.png", mapTileCredit: "© <b>Mapmakers</b>" } });
 
-  test("a dragged pin is exact", async ({ server, open }) => {
+  test("the map credits them, and a dragged pin is exact", async ({ server, open }) => {
     const body = await sharp({ create: { width: 256, height: 256, channels: 3, background: "beige" } })
       .png()
       .toBuffer();
@@ -40,7 +46,9 @@ test.describe("with the host's tiles", () => {
       before: (blank) =>
         blank.context().route("**/tiles/**", (route) => route.fulfill({ body, contentType: "image/png" })),
     });
-    await dragDropoffPin(page);
+    await dragDropoffPin(page, "drag it to the door");
+    await expect(page.getByText("© <b>Mapmakers</b>")).toBeVisible();
+    await screenshot(page, "map-tiles");
     await expect(page.getByText("This pin is exact")).toBeVisible();
   });
 });

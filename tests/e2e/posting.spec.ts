@@ -59,7 +59,7 @@ test("each fault is named at its field, and every way to set a pin works", async
   await next(page);
   await expect(alerts(page)).toHaveText([
     /^Address not found/,
-    /Add the street, or put the pin/,
+    /Add the street, or an exact pin/,
     /not a whole phone/,
   ]);
   await look(page, "post-route-faults");

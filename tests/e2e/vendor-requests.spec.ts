@@ -35,20 +35,24 @@ test("Post again takes two taps, and a third only to replace a draft", async ({ 
   await expect(combobox(page, "Drop-off address")).toHaveValue("");
 });
 
-test("a bid that lands mid-edit stops the save and keeps what was typed", async ({ server, open }) => {
+test("an edit outlives a reload, and a bid that lands meanwhile stops the save", async ({ server, open }) => {
   const [vendor, operator] = await Promise.all([server.vendor(), server.operator()]);
   const request = await server.post(vendor);
   const page = await open(vendor, `/vendor/requests/${request.id}/edit`);
   await expect(button(page, "Save changes")).toBeDisabled();
   await button(page, "Change: Parcel").click();
   await field(page, "Description").fill("Three boxes of maps");
+  await expect.poll(() => page.evaluate(() => localStorage.getItem("edit"))).toContain("maps");
+  await page.reload();
 
   const bid = await server.bid(operator, request);
   await expect(page.getByText("A bid has come in.")).toBeVisible();
   await expect(field(page, "Description")).toHaveValue("Three boxes of maps");
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
-  await button(page, "Review").click();
+  await button(page, "Next").click();
+  await expectStep(page, "Time and budget");
+  await button(page, "Next").click();
   await expectStep(page, "Review");
   await expectAccessible(page);
   await screenshot(page, "edit-blocked");
@@ -66,6 +70,15 @@ test("a bid that lands mid-edit stops the save and keeps what was typed", async 
     version: 3,
   });
   expect((await server.events(vendor, request)).at(-1)?.note).toBe("description");
+
+  await button(page, "Edit").click();
+  await button(page, "Change: Parcel").click();
+  await field(page, "Description").fill("Second thoughts");
+  await button(page, "Back").click();
+  await button(page, "Discard").click();
+  await button(page, "Edit").click();
+  await expectStep(page, "Review");
+  await expect(page.getByText("Second thoughts")).toHaveCount(0);
 });
 
 test("the Requests list groups, updates live, pages and searches", async ({ server, open }) => {

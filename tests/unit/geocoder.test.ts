@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { metresBetween } from "@shared/rules/distance";
+import { placeName } from "@shared/rules/place-name";
 import { loadGeocoder } from "../../server/integrations/geocoder";
 
 const geocoder = await loadGeocoder();
@@ -180,4 +181,14 @@ describe("naming a pin's area", () => {
 it("labels a map with the largest towns in view first", () => {
   const towns = geocoder.townsWithin({ south: 53.7, west: -1.9, north: 54, east: -1 });
   expect(towns.slice(0, 3).map(({ name }) => name)).toEqual(["Leeds", "Bradford", "York"]);
+});
+
+it.each([
+  ["Otley", "GB", "Otley, Leeds"],
+  ["York", "GB", "York, England"],
+  ["Otley", undefined, "Otley, Leeds, United Kingdom"],
+  ["Paris TX", "GB", "Paris, Texas, United States"],
+  ["Singapore", "GB", "Singapore"],
+])("%s is named to a Vendor in %s as %s", (town, home, name) => {
+  expect(placeName(geocoder.resolve(town, LEEDS)!, home)).toBe(name);
 });

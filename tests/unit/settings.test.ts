@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { readSettings } from "../../server/settings";
+import { readSettings, tileCredit } from "../../server/settings";
 
 describe("settings", () => {
   it("default to a private server that trusts no proxy", () => {
@@ -40,4 +40,13 @@ describe("settings", () => {
   ])("refuse %s=%s by name, without repeating the value", (name, value) => {
     expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must (?!.*secret).+\\.$`));
   });
+});
+
+it.each([
+  ["https://{s}.tiles.example.com/{z}/{x}/{y}.png?key=secret", undefined, "Map: tiles.example.com"],
+  ["https://tile.openstreetmap.org/{z}/{x}/{y}.png", undefined, "© OpenStreetMap contributors"],
+  ["https://tiles.example.com/{z}/{x}/{y}.png", "© Mapmakers", "© Mapmakers"],
+  [undefined, "© Mapmakers", null],
+])("tiles from %s with the credit %s print %s", (MAP_TILE_URL, MAP_TILE_CREDIT, printed) => {
+  expect(tileCredit(readSettings({ MAP_TILE_URL, MAP_TILE_CREDIT }))).toBe(printed);
 });

@@ -22,7 +22,9 @@ export function FileChoices({ preview, onChoose }: Props): ReactElement {
 
   return (
     <>
-      {notes.length > 0 && <Notice tone={date_order ? "warning" : "info"}>{notes.join("\n")}</Notice>}
+      {notes.length > 0 && (
+        <Notice tone={date_order || preview.letters_guessed ? "warning" : "info"}>{notes.join("\n")}</Notice>
+      )}
       {date_order && (
         <Chips
           label="Order of dates"

@@ -1,17 +1,23 @@
 import type { ReactElement } from "react";
-import type { Cells } from "@shared/contract/imports";
+import type { Cells, ImportRow } from "@shared/contract/imports";
 import type { KnownPlace } from "@shared/contract/posting";
-import { MINUTE } from "@shared/rules/time";
+import { CELL_LENGTH } from "@shared/rules/import";
+import { SIZES, type Size } from "@shared/rules/request";
+import { iso, MINUTE } from "@shared/rules/time";
+import { soon } from "@shared/rules/usual-times";
 import { wallTime } from "@shared/rules/wall-time";
-import { Chips, Field, Text } from "@/components";
+import { Chips, Field, Labelled, Text } from "@/components";
 import { DateTimeField } from "@/components/DateTimeField";
 import { SuggestField } from "@/components/post/SuggestField";
 import { useProfile } from "@/contexts/SessionContext";
 import { matchingPlaces } from "@/domain/address-book";
-import { presetsAt, presetTimes, usualWindow, type Times } from "@/domain/time-presets";
+import { SIZE_WORDS } from "@/domain/status";
+import { presetsAt, type Preset } from "@/domain/time-presets";
 import { useNow } from "@/hooks/useNow";
 
-export interface Pickup {
+const SIZE_OPTIONS = SIZES.map((size) => ({ value: size, label: SIZE_WORDS[size].label }));
+
+interface Pickup {
   address: string;
   pin: string;
 }
@@ -23,14 +29,35 @@ export function pickupAt(place: KnownPlace | undefined): Pickup {
   };
 }
 
+/** What stands in for the cells that rows leave out. The server proposes any time that is "". */
+interface Defaults {
+  /** Until it is set, the last one used. */
+  pickup?: Pickup;
+  size: Size | null;
+  description: string;
+  preset: Preset | null;
+  pickup_from: string;
+  deliver_by: string;
+}
+
+export const FIRST_DEFAULTS: Defaults = {
+  size: null,
+  description: "",
+  preset: "soon",
+  pickup_from: "",
+  deliver_by: "",
+};
+
 /** The defaults as the cells that they stand in for, so that the server reads both alike. */
-export function defaultCells(pickup: Pickup, times: Times, zone: string): Cells {
+export function defaultCells(defaults: Defaults, pickup: Pickup, zone: string): Cells {
   const cell = (time: string): string => time && wallTime(Date.parse(time), zone);
   return {
     pickup_address: pickup.address,
     pickup_pin: pickup.pin,
-    pickup_from: cell(times.pickup_from),
-    deliver_by: cell(times.deliver_by),
+    size: defaults.size ?? "",
+    description: defaults.description,
+    pickup_from: cell(defaults.pickup_from),
+    deliver_by: cell(defaults.deliver_by),
   };
 }
 
@@ -40,12 +67,9 @@ interface PickupProps {
   onChange: (pickup: Pickup) => void;
 }
 
-export function DefaultPickup({ value, known, onChange }: PickupProps): ReactElement {
+function DefaultPickup({ value, known, onChange }: PickupProps): ReactElement {
   return (
     <>
-      <Text variant="heading" role="heading">
-        For rows with no pickup
-      </Text>
       <SuggestField
         label="Default pickup address"
         placeholder="Street and town"
@@ -72,38 +96,82 @@ export function DefaultPickup({ value, known, onChange }: PickupProps): ReactEle
   );
 }
 
-export function DefaultTimes({
-  value,
-  onChange,
-}: {
-  value: Times;
-  onChange: (times: Times) => void;
-}): ReactElement {
-  const presets = presetsAt(useNow(MINUTE), useProfile().time_zone);
+interface ChoiceProps {
+  value: Defaults;
+  onChange: (changes: Partial<Defaults>) => void;
+}
+
+function DefaultTimes({ value, onChange }: ChoiceProps): ReactElement {
+  const now = useNow(MINUTE);
+  const presets = presetsAt(now, useProfile().time_zone);
   return (
     <>
-      <Text variant="heading" role="heading">
-        For rows with no time
-      </Text>
       <Chips
         label="Default times"
         options={presets}
         value={value.preset}
         onChange={(preset) => {
-          const chosen = presets.find((option) => option.value === preset);
-          if (chosen) onChange(presetTimes(preset, chosen.pickup, usualWindow(null)));
+          // Soon is left to the server, so that it is counted anew each time the file is read.
+          const chosen = presets.find((option) => option.value === preset && preset !== "soon");
+          onChange({ preset, pickup_from: chosen ? iso(chosen.pickup) : "", deliver_by: "" });
         }}
       />
       <DateTimeField
         label="Default pickup from"
-        value={value.pickup_from}
-        onChange={(pickup_from) => onChange({ ...value, preset: null, pickup_from })}
+        value={value.preset === "soon" ? iso(soon(now)) : value.pickup_from}
+        onChange={(pickup_from) => onChange({ preset: null, pickup_from })}
       />
       <DateTimeField
         label="Default deliver by"
+        optional
+        hint="Otherwise two hours after each pickup, and more for a long way."
         value={value.deliver_by}
-        onChange={(deliver_by) => onChange({ ...value, preset: null, deliver_by })}
+        onChange={(deliver_by) => onChange({ deliver_by })}
       />
+    </>
+  );
+}
+
+interface Props extends ChoiceProps {
+  rows: ImportRow[];
+  pickup: Pickup;
+  known: readonly KnownPlace[];
+}
+
+/** Asks once for whatever the rows leave out. */
+export function ImportDefaults({ rows, pickup, known, value, onChange }: Props): ReactElement | null {
+  const lacked = new Set(rows.flatMap(({ lacks }) => lacks));
+  if (lacked.size === 0) return null;
+  return (
+    <>
+      <Text variant="heading" role="heading">
+        Where a row does not say
+      </Text>
+      {lacked.has("pickup_address") && (
+        <DefaultPickup value={pickup} known={known} onChange={(chosen) => onChange({ pickup: chosen })} />
+      )}
+      {lacked.has("size") && (
+        <Labelled label="Default size">
+          <Chips
+            label="Default size"
+            compact
+            options={SIZE_OPTIONS}
+            value={value.size}
+            onChange={(size) => onChange({ size })}
+          />
+        </Labelled>
+      )}
+      {lacked.has("description") && (
+        <Field
+          label="Default description"
+          maxLength={CELL_LENGTH}
+          value={value.description}
+          onChangeText={(description) => onChange({ description })}
+        />
+      )}
+      {(lacked.has("pickup_from") || lacked.has("deliver_by")) && (
+        <DefaultTimes value={value} onChange={onChange} />
+      )}
     </>
   );
 }

@@ -14,13 +14,11 @@ import {
   Text,
 } from "@/components";
 import { useProfile } from "@/contexts/SessionContext";
-import { missingFromRows } from "@/domain/import-rows";
-import { NO_TIMES } from "@/domain/time-presets";
 import { useImport } from "@/hooks/useImport";
 import { useAddressBook } from "@/hooks/usePostingAids";
 import type { Spreadsheet } from "@/platform/spreadsheets";
 import { FileChoices } from "./FileChoices";
-import { defaultCells, DefaultPickup, DefaultTimes, pickupAt, type Pickup } from "./ImportDefaults";
+import { defaultCells, FIRST_DEFAULTS, ImportDefaults, pickupAt } from "./ImportDefaults";
 import { PostRows } from "./PostRows";
 import { RowCard } from "./RowCard";
 import { RowSheet } from "./RowSheet";
@@ -37,19 +35,17 @@ interface Props {
 /** Every row of a file as it was understood, to fix, leave out and post. */
 export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactElement {
   const { pickups } = useAddressBook();
-  const [chosenPickup, setPickup] = useState<Pickup>();
-  const [times, setTimes] = useState(NO_TIMES);
-  const pickup = chosenPickup ?? pickupAt(pickups[0]);
+  const [defaults, setDefaults] = useState(FIRST_DEFAULTS);
+  const pickup = defaults.pickup ?? pickupAt(pickups[0]);
   const { query, isCurrent, options, choose, fix, stateOf, want, recheck } = useImport(
     file,
-    defaultCells(pickup, times, useProfile().time_zone),
+    defaultCells(defaults, pickup, useProfile().time_zone),
   );
   const [filter, setFilter] = useState<"all" | "check">("all");
   const [editing, setEditing] = useState<ImportRow>();
   const [closing, setClosing] = useState(false);
 
   const rows = query.data?.rows ?? [];
-  const missing = missingFromRows(rows);
   const requests = rows.flatMap((row) => (stateOf(row) === "ready" && row.request) || []);
   const faulty = rows.filter((row) => stateOf(row) === "faulty");
   const warned = rows.filter((row) => stateOf(row) !== "left_out" && row.request && row.warnings.length > 0);
@@ -95,8 +91,13 @@ export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactEl
         <Notice>Your changes are kept, and will show once you are back online.</Notice>
       )}
       {query.data && <FileChoices preview={query.data} onChoose={choose} />}
-      {missing.pickup && <DefaultPickup value={pickup} known={pickups} onChange={setPickup} />}
-      {missing.times && <DefaultTimes value={times} onChange={setTimes} />}
+      <ImportDefaults
+        rows={rows}
+        pickup={pickup}
+        known={pickups}
+        value={defaults}
+        onChange={(changes) => setDefaults({ ...defaults, ...changes })}
+      />
       {query.data && (
         <Chips
           label="Rows to show"

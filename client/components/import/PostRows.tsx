@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { routes } from "@shared/contract";
+import { hasProblems } from "@shared/rules/problems";
 import type { RequestFields } from "@shared/rules/request";
 import { Button, ConfirmDialog, Divider, Row } from "@/components";
 import { columnStyle } from "@/components/Screen";
@@ -34,7 +35,7 @@ export function PostRows({ requests, faulty, busy, onPosted, onRefused }: Props)
       onPosted();
     },
     onError: ({ fields }) => {
-      if (!fields) return;
+      if (!hasProblems(fields)) return;
       // Time has passed since the preview. Reading the file again puts each fault at its row.
       setAsking(false);
       toast.show("Nothing was posted", {

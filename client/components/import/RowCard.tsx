@@ -6,7 +6,7 @@ import { formatPhone } from "@shared/rules/phone";
 import { Button, Card, Icon, Notice, Pill, Row, Stack, Text, type IconName } from "@/components";
 import { useProfile } from "@/contexts/SessionContext";
 import { formatDate, formatDistance, formatMoney, formatTime, joinParts, unbroken } from "@/domain/format";
-import { faultsOf, ROW_LOOK, type RowState } from "@/domain/import-rows";
+import { awaitsDefaults, faultsOf, ROW_LOOK, type RowState } from "@/domain/import-rows";
 import { SIZE_WORDS } from "@/domain/status";
 
 type Fact = [icon: IconName, text: string];
@@ -52,13 +52,14 @@ interface Props {
 export function RowCard({ row, state, onEdit, onWant }: Props): ReactElement {
   const { time_zone, currency } = useProfile();
   const isIn = state === "ready" || state === "faulty";
+  const awaiting = state === "faulty" && awaitsDefaults(row);
   const edit = row.request ? "Edit" : "Fix";
   const toggle = isIn ? "Leave out" : state === "posted" ? "Post again" : "Put back";
   return (
     <Card label={`Line ${row.line}`}>
       <Row between>
         <Text variant="small" color="muted" bold>{`Line ${row.line}`}</Text>
-        <Pill {...ROW_LOOK[state]} />
+        {awaiting ? <Pill label="Needs a default" tone="warning" /> : <Pill {...ROW_LOOK[state]} />}
       </Row>
       {row.cells.description ? (
         <Text variant="strong" numberOfLines={2}>
@@ -81,7 +82,7 @@ export function RowCard({ row, state, onEdit, onWant }: Props): ReactElement {
       </Stack>
       {state === "faulty" &&
         faultsOf(row).map((fault) => (
-          <Text key={fault} variant="small" color="danger" bold>
+          <Text key={fault} variant="small" color={awaiting ? "muted" : "danger"} bold>
             {fault}
           </Text>
         ))}

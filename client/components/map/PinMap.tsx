@@ -136,11 +136,16 @@ function GoogleMap(props: PinMapProps): ReactElement {
   );
 }
 
+const hasKey = (): boolean => Boolean(Constants.expoConfig?.extra?.hasMapsKey);
+
+/** Whether the map can show streets to aim a pin by. */
+export const useHasStreets = hasKey;
+
 export function PinMap(props: PinMapProps): ReactElement | null {
   const { dark } = useTheme();
   if (pointsInView(props).length === 0) return null;
   // Google's map view stops the app if it is made without a key.
-  return Constants.expoConfig?.extra?.hasMapsKey ? (
+  return hasKey() ? (
     // It reads its theme only when it is made.
     <GoogleMap key={String(dark)} {...props} />
   ) : (

@@ -3,10 +3,11 @@ import { StyleSheet, View } from "react-native";
 import type { Point } from "@shared/rules/distance";
 import { radius, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { fetchMapTowns, useTileUrl } from "@/hooks/useMapData";
+import { fetchMapTowns, useTiles } from "@/hooks/useMapData";
 import { useOnline } from "@/hooks/useOnline";
 import { IconButton } from "../IconButton";
 import { Notice } from "../Notice";
+import { Text } from "../Text";
 import type { LeafletMap } from "./leaflet/leaflet-map";
 import { pointsInView, type PinMapProps } from "./map-props";
 
@@ -15,7 +16,7 @@ const loadLeaflet = (): Promise<typeof import("./leaflet/leaflet-map")> => impor
 function WebMap(props: PinMapProps): ReactElement {
   const { pickup, dropoff, live, height = 220, editing, onPin } = props;
   const theme = useTheme();
-  const tileUrl = useTileUrl();
+  const { url: tileUrl, credit } = useTiles();
   const online = useOnline();
   const element = useRef<HTMLDivElement>(null);
   const [library, setLibrary] = useState<Awaited<ReturnType<typeof loadLeaflet>> | "failed">();
@@ -54,8 +55,18 @@ function WebMap(props: PinMapProps): ReactElement {
         <IconButton icon="plus" label="Zoom in" onPress={() => map?.zoomBy(1)} />
         <IconButton icon="minus" label="Zoom out" onPress={() => map?.zoomBy(-1)} />
       </View>
+      {credit ? (
+        <Text variant="caption" color="muted" style={[styles.credit, { backgroundColor: theme.colors.page }]}>
+          {credit}
+        </Text>
+      ) : null}
     </View>
   );
+}
+
+/** Whether the map can show streets to aim a pin by. */
+export function useHasStreets(): boolean {
+  return useTiles().url !== null;
 }
 
 export function PinMap(props: PinMapProps): ReactElement | null {
@@ -65,5 +76,14 @@ export function PinMap(props: PinMapProps): ReactElement | null {
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card, overflow: "hidden" },
   canvas: { height: "100%", zIndex: 0 },
+  credit: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    maxWidth: "70%",
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
+    borderTopLeftRadius: spacing.sm,
+  },
   zoom: { position: "absolute", top: spacing.sm, right: spacing.sm, borderRadius: radius.full },
 });

@@ -94,7 +94,7 @@ export function CountedRow({
   }
   return (
     <Lines
-      title={`${row.pickup_area} → ${row.dropoff_area}`}
+      title={joinParts([row.pickup_area, row.dropoff_area], " → ")}
       amount={money(row.amount, row.currency)}
       details={[row.reference]}
       look={BID_STATUS_LOOK[row.status]}

@@ -3,9 +3,11 @@ import { useController, useWatch } from "react-hook-form";
 import type { KnownPlace } from "@shared/contract/posting";
 import type { End } from "@shared/rules/distance";
 import { formatPhone } from "@shared/rules/phone";
+import { placeName } from "@shared/rules/place-name";
 import { Icon } from "@/components";
+import { useProfile } from "@/contexts/SessionContext";
 import { isRecipient, matchingPlaces } from "@/domain/address-book";
-import { placeName, foundPin, knownPin, pinFor, type AddressPin } from "@/domain/address-pin";
+import { foundPin, knownPin, linkedPin, pinFor, type AddressPin } from "@/domain/address-pin";
 import { END_WORDS } from "@/domain/request-form";
 import { usePlaces } from "@/hooks/usePlaces";
 import type { Wizard } from "@/hooks/useWizard";
@@ -25,6 +27,7 @@ interface Props {
 
 /** One end's address, which suggests the Vendor's own earlier places first, and then towns. */
 export function AddressField({ wizard, end, known, onFocus, onDone }: Props): ReactElement {
+  const { country } = useProfile();
   const { control } = wizard.form;
   const {
     field: { ref, value, onChange },
@@ -52,8 +55,8 @@ export function AddressField({ wizard, end, known, onFocus, onDone }: Props): Re
     ...(searching ? towns : []).map((place): Suggestion => ({
       icon: "map-pin",
       title: place.address,
-      detail: placeName(place),
-      choose: () => settle(foundPin(place)),
+      detail: placeName(place, country),
+      choose: () => settle(foundPin(place, country)),
     })),
   ];
 
@@ -73,7 +76,13 @@ export function AddressField({ wizard, end, known, onFocus, onDone }: Props): Re
           color={pin?.kind === "door" ? "accent" : "muted"}
         />
       }
-      onChangeText={onChange}
+      hint={pin && !value.trim() ? "The pin is set. Add the address for the courier to read." : undefined}
+      onChangeText={(text) => {
+        // A link typed by hand holds coordinates before it holds all of them.
+        const linked = text.length === value.length + 1 ? null : linkedPin(text);
+        if (linked) settle(linked);
+        else onChange(text);
+      }}
       onFocus={() => {
         setFocused(true);
         onFocus();

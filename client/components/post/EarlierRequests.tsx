@@ -4,6 +4,7 @@ import { routes } from "@shared/contract";
 import type { DeliveryRequest } from "@shared/contract/views";
 import { Button, QueryView, Sheet, Text } from "@/components";
 import { RequestCard } from "@/components/request/RequestCard";
+import { joinParts } from "@/domain/format";
 import { api } from "@/lib/api";
 import { keys } from "@/lib/query-keys";
 
@@ -24,7 +25,7 @@ function LastRequests({ onChoose }: Props): ReactElement {
         items.map((request) => (
           <RequestCard key={request.id} request={request} onPress={() => onChoose(request)}>
             <Text variant="small" color="muted" numberOfLines={1}>
-              {`${request.recipient_name} · ${request.dropoff_address}`}
+              {joinParts([request.recipient_name, request.dropoff_address])}
             </Text>
           </RequestCard>
         ))

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { ENDS, type End, type Point } from "@shared/rules/distance";
+import { splitLink } from "@shared/rules/pin";
 import { Button, Chips, Notice, Row, Text } from "@/components";
-import { PinMap } from "@/components/map/PinMap";
+import { PinMap, useHasStreets } from "@/components/map/PinMap";
 import { pinFor, type AddressPin } from "@/domain/address-pin";
 import { END_WORDS, formMetres, standingPin } from "@/domain/request-form";
 import { useFormat } from "@/hooks/useFormat";
@@ -26,6 +27,9 @@ interface Props {
 }
 
 function PinAdvice({ pin, onUndo }: { pin: AddressPin; onUndo?: () => void }): ReactElement {
+  const remedy = useHasStreets()
+    ? "Zoom in and drag it to the door, or paste a pin."
+    : "Paste a pin to make it exact.";
   const undo = onUndo && <Button title="Put it back" variant="outline" small onPress={onUndo} />;
   if (pin.kind === "door") {
     return (
@@ -36,9 +40,7 @@ function PinAdvice({ pin, onUndo }: { pin: AddressPin; onUndo?: () => void }): R
   }
   return (
     <Notice tone="warning" icon="map-pin" action={undo}>
-      {pin.kind === "centre"
-        ? `This pin is on the centre of ${pin.town}. Drag it to the door, or paste coordinates.`
-        : "This pin is approximate, so the courier will go by the address. Paste coordinates to make it exact."}
+      {`This pin is ${pin.kind === "centre" ? `on the centre of ${pin.town}` : "approximate"}, so the courier will go by the address. ${remedy}`}
     </Notice>
   );
 }
@@ -65,16 +67,17 @@ export function PinPanel({ wizard, end, onEnd }: Props): ReactElement {
   const place = ({ lat, lng }: Point, exact: boolean): void => {
     setFailure(null);
     if (pin?.kind === "door" && !door) setMoved({ end, from: pin });
-    const address = wizard.form.getValues(`${end}_address`).trim();
+    // A link that could not be read has done its job once there is a pin.
+    const address = splitLink(wizard.form.getValues(`${end}_address`)).words;
     const placed: AddressPin = { address, lat, lng, kind: exact ? "door" : "guess", townOnly: pin?.townOnly };
-    wizard.fill({ [`${end}_pin`]: placed });
+    wizard.fill({ [`${end}_pin`]: placed, [`${end}_address`]: address });
   };
 
   const placeHere = async (): Promise<void> => {
     if ((await askForLocation()) !== "granted") return setFailure(locationSettings.directions);
     const fix = await currentPosition();
     if (fix) place(fix, (fix.accuracy_m ?? 0) <= DOOR_ACCURACY_METRES);
-    else setFailure("This device cannot tell where it is. Paste coordinates instead.");
+    else setFailure("This device cannot tell where it is. Paste a pin instead.");
   };
 
   return (

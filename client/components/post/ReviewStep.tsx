@@ -6,7 +6,7 @@ import { Button, DetailTable, Notice, Row, Stack, Text } from "@/components";
 import { Photo } from "@/components/Photo";
 import { spacing } from "@/constants/theme";
 import { useProfile } from "@/contexts/SessionContext";
-import { capitalize } from "@/domain/format";
+import { capitalize, joinParts } from "@/domain/format";
 import { END_WORDS, formMetres, readingsOf, standingPin, STEP, WIZARD_STEPS } from "@/domain/request-form";
 import { SIZE_WORDS } from "@/domain/status";
 import { zoneNote } from "@/domain/zone-note";
@@ -69,7 +69,7 @@ export function ReviewStep(props: Props): ReactElement {
       : pin.kind === "centre"
         ? `Approximate: the centre of ${pin.town}`
         : "Approximate pin";
-    return `${values[`${end}_address`].trim()}${pin?.kind === "door" ? "" : `\n${doubt}`}`;
+    return joinParts([values[`${end}_address`].trim(), pin?.kind !== "door" && doubt], "\n");
   };
 
   return (
@@ -89,7 +89,7 @@ export function ReviewStep(props: Props): ReactElement {
             ...ENDS.map((end) => ({ label: END_WORDS[end], value: where(end) })),
             {
               label: "Recipient",
-              value: `${values.recipient_name.trim()}\n${formatPhone(recipient_phone.value)}`,
+              value: joinParts([values.recipient_name.trim(), formatPhone(recipient_phone.value)], "\n"),
             },
           ]}
         />

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
 import { useController } from "react-hook-form";
 import { iso, MINUTE } from "@shared/rules/time";
+import { usualWindow } from "@shared/rules/usual-times";
 import { Button, Chips, Text } from "@/components";
 import { DateTimeField } from "@/components/DateTimeField";
 import { MoneyField } from "@/components/MoneyField";
 import { useProfile } from "@/contexts/SessionContext";
 import { formMetres, type RequestForm } from "@/domain/request-form";
-import { presetsAt, presetTimes, usualWindow, type Times } from "@/domain/time-presets";
+import { presetsAt, presetTimes, type Times } from "@/domain/time-presets";
 import { moneyText } from "@/domain/typed-numbers";
 import { useFormat } from "@/hooks/useFormat";
 import { useNow } from "@/hooks/useNow";

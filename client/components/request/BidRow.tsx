@@ -3,20 +3,31 @@ import { StyleSheet } from "react-native";
 import type { OfferedBid } from "@shared/contract/bids";
 import type { Bid } from "@shared/contract/views";
 import { Button, Card, Pill, Row, Stack, Text, Touchable } from "@/components";
+import { spacing } from "@/constants/theme";
 import type { Look } from "@/domain/status";
 import { useFormat } from "@/hooks/useFormat";
 import { useOnline } from "@/hooks/useOnline";
 import { PartyHeading } from "./PartyCard";
 
-export function BidTerms({ bid }: { bid: Bid }): ReactElement {
+function BidTimes({ bid }: { bid: Bid }): ReactElement {
   const { when } = useFormat();
   return (
+    <Row wrap gap="none" style={styles.times}>
+      <Text variant="small">{`Pickup ${when(bid.pickup_eta)}`}</Text>
+      <Text variant="small">{`Delivery ${when(bid.delivery_eta)}`}</Text>
+    </Row>
+  );
+}
+
+function BidNote({ bid }: { bid: Bid }): ReactElement | null {
+  return bid.note ? <Text variant="small" color="muted">{`“${bid.note}”`}</Text> : null;
+}
+
+export function BidTerms({ bid }: { bid: Bid }): ReactElement {
+  return (
     <>
-      <Row wrap gap="none">
-        <Text variant="small">{`Pickup ${when(bid.pickup_eta)} · `}</Text>
-        <Text variant="small">{`delivery ${when(bid.delivery_eta)}`}</Text>
-      </Row>
-      {bid.note ? <Text variant="small" color="muted">{`“${bid.note}”`}</Text> : null}
+      <BidTimes bid={bid} />
+      <BidNote bid={bid} />
     </>
   );
 }
@@ -45,9 +56,10 @@ export function BidRow({ bid, currency, marks, onOpen, onAccept }: Props): React
   return (
     <Card label={`Bid by ${bid.operator.business_name}`}>
       {onOpen ? <Touchable onPress={onOpen}>{head}</Touchable> : head}
+      <BidNote bid={bid} />
       <Row align="flex-end">
         <Stack gap="xs" grow>
-          <BidTerms bid={bid} />
+          <BidTimes bid={bid} />
           {marks.length > 0 && (
             <Row gap="xs" wrap>
               {marks.map((mark) => (
@@ -71,6 +83,7 @@ export function BidRow({ bid, currency, marks, onOpen, onAccept }: Props): React
 }
 
 const styles = StyleSheet.create({
+  times: { columnGap: spacing.md },
   // Any narrower, and a long price goes under the name instead of squeezing it.
   bidder: { flexGrow: 1, flexBasis: 170 },
 });

@@ -14,7 +14,10 @@ export function RequestFacts({ request }: { request: DeliveryRequest }): ReactEl
   const { weight_kg, budget } = request;
   const when = (moment: string): string => capitalize(format.dayTime(moment));
   const address = (end: End): string =>
-    request[`${end}_address`] + (request[`${end}_precision`] === "city" ? "\nThe pin is approximate" : "");
+    joinParts(
+      [request[`${end}_address`], request[`${end}_precision`] === "city" && "The pin is approximate"],
+      "\n",
+    );
   return (
     <>
       <DetailTable

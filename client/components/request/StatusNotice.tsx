@@ -6,6 +6,8 @@ import { useClock } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
 import { useStatus } from "@/hooks/useRequest";
 
+const inQuotes = (reason: string | null | undefined): string | null => (reason ? `“${reason}”` : null);
+
 /** Says so when a request has not gone as planned, and why. */
 export function StatusNotice({ request }: { request: RequestDetail }): ReactElement | null {
   const format = useFormat();
@@ -28,13 +30,13 @@ export function StatusNotice({ request }: { request: RequestDetail }): ReactElem
     case "cancelled":
       return (
         <Notice tone="neutral" icon="x-circle" title="This request was cancelled.">
-          {request.cancel_reason}
+          {inQuotes(request.cancel_reason)}
         </Notice>
       );
     case "failed":
       return (
-        <Notice tone="warning" title="The delivery failed.">
-          {request.failure_reason}
+        <Notice tone="danger" title="The delivery failed.">
+          {inQuotes(request.failure_reason)}
         </Notice>
       );
     default:

@@ -4,15 +4,16 @@ import { isDetail, type RequestDetail } from "@shared/contract/views";
 import { Button, Notice, QueryView } from "@/components";
 import { LeaveGuard } from "@/components/LeaveGuard";
 import { WizardScreen } from "@/components/post/WizardScreen";
-import { changesTo, formToEdit, STEP } from "@/domain/request-form";
+import { changesTo, editsIn, formToEdit, STEP } from "@/domain/request-form";
 import { STATUS_LOOK } from "@/domain/status";
 import { useAppNavigation, useParams } from "@/hooks/useAppNavigation";
 import { useLiveRequest } from "@/hooks/useLiveRequest";
 import { useRequest, useStatus } from "@/hooks/useRequest";
 import { useToast } from "@/hooks/useToast";
+import { keepEdit, useUnsavedEdit } from "@/hooks/useUnsavedEdit";
 import { useFormValues, useWizard } from "@/hooks/useWizard";
 import { useWrite } from "@/hooks/useWrite";
-import { forgetPhoto } from "@/platform/photos";
+import type { UnsavedEdit } from "@/stores/edit";
 
 /** Why the request cannot be edited just now, if it cannot. */
 function useObstacle(request: RequestDetail): { title: string; advice: string } | null {
@@ -31,18 +32,29 @@ function useObstacle(request: RequestDetail): { title: string; advice: string } 
     : null;
 }
 
-function EditWizard({ request }: { request: RequestDetail }): ReactElement {
+function EditWizard({
+  request,
+  unsaved,
+}: {
+  request: RequestDetail;
+  unsaved: UnsavedEdit | null;
+}): ReactElement {
   const navigation = useAppNavigation();
   const toast = useToast();
   const { id, currency } = request;
   const [opened] = useState(request);
-  const [version, setVersion] = useState(opened.version);
+  const [version, setVersion] = useState(unsaved?.version ?? opened.version);
   const [saved, setSaved] = useState(false);
   const obstacle = useObstacle(request);
-  const wizard = useWizard({ values: formToEdit(opened), step: STEP.review, currency, before: opened });
-  const values = useFormValues(wizard);
-  const { getValues } = wizard.form;
-  const edited = JSON.stringify(values) !== JSON.stringify(formToEdit(opened));
+  const wizard = useWizard({
+    values: { ...formToEdit(opened), ...unsaved?.changes },
+    step: unsaved?.step ?? STEP.review,
+    currency,
+    before: opened,
+  });
+  const { step } = wizard;
+  const changes = editsIn(useFormValues(wizard), opened);
+  const edited = Object.keys(changes).length > 0;
   const overtaken = request.version !== version && !saved;
 
   const save = useWrite(routes.editRequest, {
@@ -57,12 +69,10 @@ function EditWizard({ request }: { request: RequestDetail }): ReactElement {
   useEffect(() => {
     if (saved) navigation.popTo("VendorRequest", { id });
   }, [saved, navigation, id]);
+  const typed = JSON.stringify(changes);
   useEffect(
-    () => () => {
-      const photoId = getValues("photo_id");
-      if (photoId) void forgetPhoto(photoId);
-    },
-    [getValues],
+    () => keepEdit(edited && !saved ? { id, version, step, changes: JSON.parse(typed) } : null),
+    [edited, saved, id, version, step, typed],
   );
 
   return (
@@ -96,17 +106,20 @@ function EditWizard({ request }: { request: RequestDetail }): ReactElement {
           </Notice>
         )
       )}
-      <LeaveGuard when={edited && !saved} />
+      <LeaveGuard when={edited && !saved} survivesReload />
     </WizardScreen>
   );
 }
 
 export function EditRequestScreen(): ReactElement {
   const { id } = useParams<"EditRequest">();
+  const unsaved = useUnsavedEdit(id);
   useLiveRequest(id);
   return (
     <QueryView query={useRequest(id)}>
-      {(request) => isDetail(request) && <EditWizard request={request} />}
+      {(request) =>
+        isDetail(request) && unsaved !== undefined && <EditWizard request={request} unsaved={unsaved} />
+      }
     </QueryView>
   );
 }

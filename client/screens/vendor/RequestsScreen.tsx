@@ -4,6 +4,7 @@ import { LIMITS } from "@shared/rules/limits";
 import { Button, EmptyState, HomeHeading, List, SearchField, Text } from "@/components";
 import { RequestCard } from "@/components/request/RequestCard";
 import { useProfile } from "@/contexts/SessionContext";
+import { joinParts } from "@/domain/format";
 import { groupRequests, lastClose } from "@/domain/request-groups";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useClock } from "@/hooks/useClock";
@@ -49,7 +50,7 @@ export function RequestsScreen(): ReactElement {
         "id" in row ? (
           <RequestCard request={row} onPress={() => navigation.navigate("VendorRequest", { id: row.id })}>
             <Text variant="small" color="muted" numberOfLines={1}>
-              {`For ${row.recipient_name}`}
+              {joinParts(["For", row.recipient_name], " ")}
             </Text>
           </RequestCard>
         ) : (

@@ -64,7 +64,7 @@ function Position({ request }: { request: RequestDetail }): ReactElement {
       <PinMap pickup={pinOf(request, "pickup")} dropoff={dropoff} live={ping ?? null} height={280} />
       {carrying && (
         <Card>
-          <Row align="flex-start">
+          <Row align="flex-start" gap="lg" between wrap>
             <Figure
               label="Distance remaining"
               value={ping && roughly + format.distance(metresBetween(ping, dropoff))}
@@ -79,7 +79,7 @@ function Position({ request }: { request: RequestDetail }): ReactElement {
 
 function Figure({ label, value }: { label: string; value: string | null | undefined }): ReactElement {
   return (
-    <Stack role="group" aria-label={label} gap="none" grow>
+    <Stack role="group" aria-label={label} gap="none">
       <Text variant="small" color="muted">
         {label}
       </Text>

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import type { MapBounds, MapTown, Place as PlaceView } from "@shared/contract/geo";
 import { metresBetween, townRadiusMetres, type Point } from "@shared/rules/distance";
-import { plusCodeTown, readPin } from "@shared/rules/pin";
+import { plusCodeTown, readPin, splitLink } from "@shared/rules/pin";
 import type { Reading } from "@shared/rules/problems";
 import { AddressReader, type Match } from "./address-reader";
 import { Gazetteer, type Town } from "./gazetteer";
@@ -82,7 +82,9 @@ export class Geocoder {
   private pinned(address: string, near?: Point): Place | null {
     const pin = this.readPin(address, near)?.value;
     if (!pin) return null;
-    const place = this.place(address.trim(), { town: this.townAt(pin), townOnly: false });
+    // A link is no address for a courier to read.
+    const text = splitLink(address).words || `${pin.lat}, ${pin.lng}`;
+    const place = this.place(text, { town: this.townAt(pin), townOnly: false });
     return { ...place, ...pin, precision: "exact" };
   }
 

@@ -60,5 +60,5 @@ export function readDelimited({ bytes, country }: Upload): Sheet {
       `A quotation mark on line ${line + 1} is never closed. Remove it, or save the file again from a spreadsheet.`,
     );
   }
-  return { name: "", rows, isCut: false };
+  return { name: "", rows, isCut: false, isInCodePage: !/^utf/i.test(encoding ?? "utf-8") };
 }

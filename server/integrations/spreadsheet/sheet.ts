@@ -23,6 +23,8 @@ export interface Sheet {
   rows: SheetRow[];
   /** It went on past the rows given. */
   isCut: boolean;
+  /** Its text was not saved as Unicode. */
+  isInCodePage?: boolean;
 }
 
 /** Why a file cannot be read, in words for the Vendor. */

@@ -35,6 +35,7 @@ export interface RouteKit {
   context: Context;
   throttle: Throttle;
   mapTileUrl: string | null;
+  mapTileCredit: string | null;
 }
 
 async function admit(context: Context, { access }: Route, request: Request): Promise<Caller | undefined> {

@@ -2,6 +2,7 @@ import type { ImportRow } from "@shared/contract/imports";
 import { foldText } from "@shared/rules/text";
 import { wallDate } from "@shared/rules/wall-time";
 import type { PostedRequest } from "../../storage/repeats";
+import { cached } from "./cached";
 
 function parcelKey({
   recipient_phone,
@@ -21,9 +22,7 @@ export function markRepeats(rows: ImportRow[], posted: PostedRequest[], zone: st
     const key = parcelKey(request);
     if (!unmatched.get(key)?.push(request)) unmatched.set(key, [request]);
   }
-  const days = new Map<string, string>();
-  const dayOf = (time: string): string =>
-    days.get(time) ?? days.set(time, wallDate(Date.parse(time), zone)).get(time) ?? "";
+  const dayOf = cached((time) => wallDate(Date.parse(time), zone));
   const firstLines = new Map<string, number>();
 
   for (const row of rows) {

@@ -3,12 +3,14 @@ import { ENDS, metresBetween, type End, type Point } from "@shared/rules/distanc
 import { CELL_LENGTH, type DateOrder, type ImportField } from "@shared/rules/import";
 import { LIMITS } from "@shared/rules/limits";
 import type { DecimalMark } from "@shared/rules/numbers";
+import { readPin, splitLink } from "@shared/rules/pin";
+import { placeName } from "@shared/rules/place-name";
 import { hasProblems, type Problems, type Reading } from "@shared/rules/problems";
 import { ADDRESS_NOT_FOUND, checkRequest, NEEDS_STREET_OR_PIN } from "@shared/rules/request";
-import { wallDate } from "@shared/rules/wall-time";
 import type { Geocoder, Place } from "../../integrations/geocoder";
 import type { Cell } from "../../integrations/spreadsheet/sheet";
 import type { Viewer } from "../context";
+import { cached } from "./cached";
 import {
   isNothing,
   LONGEST_VALUE,
@@ -19,9 +21,9 @@ import {
   readSize,
   readWeight,
 } from "./cells";
-import { readWritten, steadyOffset, toInstant, type Written } from "./dates";
 import type { Table, TableRow, Values } from "./table";
 import { EXAMPLE_DESCRIPTION } from "./template";
+import { TimeReader } from "./time-reader";
 
 /** A pin further than this from its address's town is more likely swapped or mistyped than right. */
 const STRAY_PIN_KM = 60;
@@ -34,6 +36,8 @@ export interface Conventions {
   decimalMark: DecimalMark;
   units: Table["units"];
   defaults: Cells;
+  /** Some rows give a pickup time, so one that gives none may have lost it. */
+  hasPickupTimes: boolean;
 }
 
 /** One row on its way to being a request. */
@@ -60,14 +64,6 @@ function take<Value>(
   return value;
 }
 
-function cached<Value>(compute: (key: string) => Value): (key: string) => Value {
-  const known = new Map<string, Value>();
-  return (key) => {
-    if (!known.has(key)) known.set(key, compute(key));
-    return known.get(key) as Value;
-  };
-}
-
 /** The row with the Vendor's fixes in place of the file's cells. A pin replaces both of its coordinates. */
 function withFixes(values: Values, fixes: Cells): Values {
   const fixed: Values = { ...values, ...fixes };
@@ -86,11 +82,10 @@ function hasPickup(values: Values): boolean {
   return ["pickup_address", "pickup_pin", "pickup_lat", "pickup_lng"].some((field) => field in values);
 }
 
-/** Turns the rows of one file into requests. Rows share most of their places and times, so each is read once. */
+/** Turns the rows of one file into requests. */
 export class RowReader {
   private readonly placeOf: (address: string) => Place | null;
-  private readonly writtenOf: (text: string) => Written | null;
-  private readonly offsetOn: (day: string) => number | undefined;
+  private readonly times: TimeReader;
 
   constructor(
     private readonly geocoder: Geocoder,
@@ -98,15 +93,13 @@ export class RowReader {
     private readonly conventions: Conventions,
     private readonly now: number,
   ) {
-    const today = wallDate(now, vendor.time_zone);
     this.placeOf = cached((address) =>
-      geocoder.resolve(address.slice(0, 2 * LIMITS.addressLength), {
+      geocoder.resolve(address.slice(0, splitLink(address).link ? CELL_LENGTH : 2 * LIMITS.addressLength), {
         lat: vendor.base_lat,
         lng: vendor.base_lng,
       }),
     );
-    this.writtenOf = cached((text) => readWritten(text, conventions.dateOrder, today));
-    this.offsetOn = cached((day) => steadyOffset(day, vendor.time_zone));
+    this.times = new TimeReader(conventions.dateOrder, conventions.defaults, vendor.time_zone, now);
   }
 
   read({ line, values: inFile, overflows }: TableRow, fixes?: Cells): ImportRow {
@@ -122,14 +115,14 @@ export class RowReader {
       draft.problems.row =
         "This row has more cells than there are headings. Text with a comma needs quotation marks.";
     }
-    for (const end of ENDS) this.readEnd(draft, end);
+    const [from, to] = ENDS.map((end) => this.readEnd(draft, end));
     this.readParcel(draft, fixes);
-    this.readTimes(draft);
+    this.readTimes(draft, own, from && to ? metresBetween(from, to) : null);
 
     const checked = checkRequest(draft.fields, { now: this.now, currency: this.vendor.currency });
     const errors = { ...checked.problems, ...draft.problems };
-    // A place that could not be found has said why, and its missing coordinates add nothing.
-    for (const field of ["pickup_lat", "pickup_lng", "dropoff_lat", "dropoff_lng"]) {
+    // A place or a pickup time that could not be read has said why. What would follow from it adds nothing.
+    for (const field of ["pickup_lat", "pickup_lng", "dropoff_lat", "dropoff_lng", "deliver_by"]) {
       if (draft.fields[field] === undefined && !draft.problems[field]) delete errors[field];
     }
     if (own.description === EXAMPLE_DESCRIPTION)
@@ -150,13 +143,10 @@ export class RowReader {
   }
 
   private lacking(own: Values): ImportField[] {
-    const isPartial = (field: "pickup_from" | "deliver_by"): boolean => {
-      const written = field in own ? this.writtenOf(String(own[field])) : {};
-      return written !== null && !(written.day && written.time);
-    };
     return [
       ...(hasPickup(own) ? [] : ["pickup_address" as const]),
-      ...(["pickup_from", "deliver_by"] as const).filter(isPartial),
+      ...(["size", "description"] as const).filter((field) => !(field in own)),
+      ...(["pickup_from", "deliver_by"] as const).filter((field) => this.times.isPartial(own[field])),
     ];
   }
 
@@ -165,9 +155,10 @@ export class RowReader {
     return withFixes(this.conventions.defaults, hasPickup(own) ? { pickup_address: "", pickup_pin: "" } : {});
   }
 
-  private readEnd(draft: Draft, end: End): void {
-    const address = String(draft.values[`${end}_address`] ?? "").replace(/,? ?\n ?/g, ", ");
-    const place = address ? this.placeOf(address) : null;
+  private readEnd(draft: Draft, end: End): Point | null | undefined {
+    const typed = String(draft.values[`${end}_address`] ?? "").replace(/,? ?\n ?/g, ", ");
+    const place = typed ? this.placeOf(typed) : null;
+    const address = splitLink(typed).words || (place?.address ?? typed);
     const hasPin = ([`${end}_pin`, `${end}_lat`, `${end}_lng`] as const).some(
       (field) => field in draft.values,
     );
@@ -179,12 +170,18 @@ export class RowReader {
       [`${end}_precision`]: hasPin ? "exact" : place?.precision,
     });
 
-    if (!hasPin && place?.precision === "city") draft.centres[end] = `${place.area}, ${place.region}`;
-    if (!hasPin && address && !place) draft.problems[`${end}_address`] = ADDRESS_NOT_FOUND;
+    if (!hasPin && place?.precision === "city") draft.centres[end] = placeName(place, this.vendor.country);
+    if (!hasPin && address && !place)
+      draft.problems[`${end}_address`] = readPin(typed)?.problem ?? ADDRESS_NOT_FOUND;
     if (!hasPin && place?.town_only) draft.problems[`${end}_address`] = NEEDS_STREET_OR_PIN;
-    if (!hasPin || !point || !place || metresBetween(point, place) < STRAY_PIN_KM * 1000) return;
+    if (hasPin && point && place) this.warnOfStray(draft, end, point, place);
+    return point;
+  }
+
+  private warnOfStray(draft: Draft, end: End, point: Point, place: Place): void {
+    if (metresBetween(point, place) < STRAY_PIN_KM * 1000) return;
     // Another town of that name may be where the pin is.
-    const km = Math.round(metresBetween(point, this.geocoder.resolve(address, point) ?? place) / 1000);
+    const km = Math.round(metresBetween(point, this.geocoder.resolve(place.address, point) ?? place) / 1000);
     if (km >= STRAY_PIN_KM) {
       draft.warnings.push(
         `The ${END_WORDS[end]} pin is ${km} km from ${place.area}. Check its order and signs.`,
@@ -224,26 +221,13 @@ export class RowReader {
     });
   }
 
-  private instantOf(written: Written): Reading<string> {
-    const offset = written.offset ?? (written.day ? this.offsetOn(written.day) : undefined);
-    return toInstant({ ...written, offset }, this.vendor.time_zone);
-  }
-
-  /** A time with no day is on the day of the row's other time. What is still missing comes from the default. */
-  private readTimes(draft: Draft): void {
-    const written = (cell: Cell | undefined): Written | null => (cell ? this.writtenOf(String(cell)) : null);
-    const { defaults } = this.conventions;
-    const ownDay = (field: "pickup_from" | "deliver_by"): string | undefined =>
-      draft.values[field] === defaults[field] ? undefined : written(draft.values[field])?.day;
-    const day = ownDay("pickup_from") ?? ownDay("deliver_by") ?? written(defaults.pickup_from)?.day;
-
-    for (const field of ["pickup_from", "deliver_by", "bidding_closes_at"] as const) {
-      draft.fields[field] = take(draft, field, (cell): Reading<string> => {
-        const own = written(cell);
-        if (own) return this.instantOf({ ...(!own.time && written(defaults[field])), day, ...own });
-        const order = this.conventions.dateOrder === "day_first" ? "17/03/2031" : "03/17/2031";
-        return { problem: `${quoted(cell)} is not a date and time. Write it like ${order} 14:00.` };
-      });
+  private readTimes(draft: Draft, own: Values, metres: number | null): void {
+    for (const [field, reading] of Object.entries(this.times.read(own, metres))) {
+      draft.fields[field] = reading?.value;
+      if (reading?.problem) draft.problems[field] = reading.problem;
     }
+    const { hasPickupTimes, defaults } = this.conventions;
+    if (hasPickupTimes && !own.pickup_from && !defaults.pickup_from)
+      draft.warnings.push("This row has no pickup time, so it goes soon.");
   }
 }

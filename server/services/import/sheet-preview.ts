@@ -6,13 +6,15 @@ import type { DecimalMark } from "@shared/rules/numbers";
 import { wallDate } from "@shared/rules/wall-time";
 import type { Geocoder } from "../../integrations/geocoder";
 import { UnreadableFile, type Cell, type Sheet } from "../../integrations/spreadsheet/sheet";
-import { findDecimalMark } from "./cells";
+import { findDecimalMark, quoted } from "./cells";
 import { findDateOrder } from "./dates";
 import { RowReader, type Vendor } from "./row-reader";
 import { likeness, readTable, type Table } from "./table";
+import { TIME_FIELDS } from "./time-reader";
 
 /** How long rows are read for before other users' calls get a turn, in milliseconds. */
 const SLICE = 5;
+const LETTER_SAMPLES = 3;
 
 const TOO_MANY_ROWS = `The file has more than ${LIMITS.batchRows.toLocaleString("en")} rows. Split it and import each part.`;
 
@@ -33,8 +35,19 @@ function chooseSheet(sheets: Sheet[], name: string | undefined): Sheet {
   return sheet;
 }
 
-function cellsOf({ rows }: Table, fields: ImportField[]): Cell[] {
+function cellsOf({ rows }: Table, fields: readonly ImportField[]): Cell[] {
   return rows.flatMap(({ values }) => fields.flatMap((field) => values[field] ?? []));
+}
+
+/** A code page is not named in the file, so only the Vendor can tell whether its letters came out right. */
+function doubtfulLetters({ rows }: Table): string | undefined {
+  const samples = rows.flatMap(({ line, values }) => {
+    const texts = [values.recipient_name, values.dropoff_address, values.pickup_address, values.description];
+    const text = texts.find((cell = "") => /\P{ASCII}/u.test(String(cell)));
+    return text ? `${quoted(text)} on line ${line}` : [];
+  });
+  if (samples.length === 0) return undefined;
+  return `The file is not saved as UTF-8, so its letters had to be guessed: ${samples.slice(0, LETTER_SAMPLES).join(", ")}. If any is wrong, save the file as “CSV UTF-8” or .xlsx and choose it again.`;
 }
 
 /** What a file's sheets come to as requests. Throws UnreadableFile if they hold no rows, or too many. */
@@ -54,12 +67,18 @@ export async function previewSheets(
 
   await nextTurn();
   const habits = habitsOf(vendor.country);
-  const times = cellsOf(table, ["pickup_from", "deliver_by", "bidding_closes_at"]).map(String);
+  const times = cellsOf(table, TIME_FIELDS).map(String);
   const dates = findDateOrder(times, habits.dateOrder, wallDate(now, vendor.time_zone));
   const dateOrder = options.date_order ?? dates.order;
   const numbers = cellsOf(table, ["pickup_lat", "dropoff_lat", "weight_kg", "budget"]);
   const decimalMark = findDecimalMark(numbers) ?? habits.decimalMark;
-  const conventions = { dateOrder, decimalMark, units: table.units, defaults: options.defaults ?? {} };
+  const conventions = {
+    dateOrder,
+    decimalMark,
+    units: table.units,
+    defaults: options.defaults ?? {},
+    hasPickupTimes: cellsOf(table, ["pickup_from"]).length > 0,
+  };
   const reader = new RowReader(geocoder, vendor, conventions, now);
 
   const rows: ImportRow[] = [];
@@ -74,6 +93,8 @@ export async function previewSheets(
 
   const notes = [...table.notes];
   if (sheets.length > 1) notes.unshift(`Only the sheet “${sheet.name}” was read.`);
+  const doubt = sheet.isInCodePage ? doubtfulLetters(table) : undefined;
+  if (doubt) notes.unshift(doubt);
   if (dates.isOpen) {
     const taken = dateOrder === "day_first" ? "day first: 03/04 is 3 April" : "month first: 03/04 is March 4";
     notes.unshift(`The dates could be read either way. They were taken ${taken}.`);
@@ -81,6 +102,7 @@ export async function previewSheets(
   return {
     rows,
     notes,
+    letters_guessed: doubt !== undefined,
     columns: table.columns,
     date_order: dates.isOpen ? dateOrder : null,
     sheet: sheet.name,
