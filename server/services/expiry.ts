@@ -9,7 +9,7 @@ import { transact, type Work } from "./work";
 
 /** Small, so that other users get their turn between batches. */
 const BATCH = 10;
-const REMINDER_BATCH = 200;
+const REMINDER_BATCH = 50;
 
 export function hasLapsed(request: Pick<RequestState, "status" | "bidding_closes_at">, now: number): boolean {
   return statusAt(request, now) !== request.status;

@@ -1,4 +1,5 @@
 import { RateLimiterRes } from "rate-limiter-flexible";
+import { DAY, SECOND } from "@shared/rules/time";
 import { RateLimited } from "../refusal";
 import type { Db } from "../storage/database";
 import { sharedCounter } from "../storage/rate-limits";
@@ -9,11 +10,15 @@ const RATES = {
   writes: [600, 60],
   /** Per user: photos, imports and batches. */
   uploads: [300, 600],
-  /** Per e-mail from one address, and per account for calls that ask for the password again. */
+  /** Per e-mail from one network, and per account for calls that ask for the password again. */
   passwords: [10, 900],
-  /** Per address: signing up and signing in. */
+  /** Per e-mail, from all the networks that it has not signed in from. */
+  strangers: [100, 900],
+  /** Per network: signing up and signing in. */
   entries: [200, 900],
 } as const;
+
+const REMEMBER_SECONDS = (60 * DAY) / SECOND;
 
 export type Rate = keyof typeof RATES;
 
@@ -21,6 +26,9 @@ export interface Throttle {
   /** Counts one call, and refuses it if it is one too many. */
   spend(rate: Rate, key: string): Promise<void>;
   forgive(rate: Rate, key: string): Promise<void>;
+  /** Marks a key as familiar, for all servers. */
+  remember(key: string): Promise<void>;
+  remembers(key: string): Promise<boolean>;
 }
 
 export function createThrottle(db: Db, factor: number): Throttle {
@@ -30,8 +38,10 @@ export function createThrottle(db: Db, factor: number): Throttle {
     writes: counter("writes"),
     uploads: counter("uploads"),
     passwords: counter("passwords"),
+    strangers: counter("strangers"),
     entries: counter("entries"),
   };
+  const familiar = sharedCounter(engine, "familiar", 1, REMEMBER_SECONDS);
   return {
     async spend(rate, key) {
       await counters[rate].consume(key).catch((reason: unknown) => {
@@ -42,6 +52,12 @@ export function createThrottle(db: Db, factor: number): Throttle {
     },
     async forgive(rate, key) {
       await counters[rate].delete(key);
+    },
+    async remember(key) {
+      await familiar.set(key, 1, REMEMBER_SECONDS);
+    },
+    async remembers(key) {
+      return (await familiar.get(key)) !== null;
     },
   };
 }

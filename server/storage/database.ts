@@ -10,6 +10,8 @@ export type Db = NodePgDatabase & { $client: Pick<pg.Pool, "query"> };
 export interface Engine {
   kind: "embedded" | "postgres";
   pool: pg.Pool;
+  /** The room on the embedded engine's disk, or in memory if it has none. */
+  freeBytes?(): number;
   close(): Promise<void>;
 }
 

@@ -13,13 +13,15 @@ import {
 
 /** Small enough that the embedded engine's one connection is soon free again. */
 const BATCH = 1000;
+/** A photo is stored as a hundred rows or more. */
+const PHOTO_BATCH = 10;
 
 /** Runs `change` over the matching rows a batch at a time, along the index on `column`. Two servers take different rows. */
-async function inBatches(db: Db, change: SQL, column: PgColumn, matching: SQL): Promise<void> {
-  const batch = sql`select ctid from ${column.table} where ${matching} order by ${column} limit ${BATCH} for update skip locked`;
+async function inBatches(db: Db, change: SQL, column: PgColumn, matching: SQL, size = BATCH): Promise<void> {
+  const batch = sql`select ctid from ${column.table} where ${matching} order by ${column} limit ${size} for update skip locked`;
   let changed: number | null;
   do changed = (await db.execute(sql`${change} where ctid = any(array(${batch}))`)).rowCount;
-  while (changed === BATCH);
+  while (changed === size);
 }
 
 const AGED_BY = {
@@ -40,7 +42,13 @@ export async function purgeUnusedPhotos(db: Db, at: string): Promise<void> {
   const due = lt(photos.review_at, at);
   const shown = sql`exists (select from ${requests} where photo_path = photos.path or proof_photo_path = photos.path)`;
   await inBatches(db, sql`update ${photos} set review_at = null`, photos.review_at, sql`${due} and ${shown}`);
-  await inBatches(db, sql`delete from ${photos}`, photos.review_at, sql`${due} and not ${shown}`);
+  await inBatches(
+    db,
+    sql`delete from ${photos}`,
+    photos.review_at,
+    sql`${due} and not ${shown}`,
+    PHOTO_BATCH,
+  );
 }
 
 export async function reviewPhoto(db: Db, path: string, review_at: string): Promise<void> {

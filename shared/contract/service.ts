@@ -8,7 +8,7 @@ export const serviceRoutes = {
   health: route({
     method: "get",
     path: "/health",
-    summary: "200 while the database answers, and otherwise 503",
+    summary: "200 while the database answers and its disk has room, and otherwise 503",
     access: "public",
     output: z.object({ status: z.literal("ok") }),
   }),

@@ -1,3 +1,5 @@
+import { statfsSync } from "node:fs";
+import { freemem } from "node:os";
 import { setTimeout as sleep } from "node:timers/promises";
 import { MessageChannel, type MessagePort, type Worker } from "node:worker_threads";
 import { HostError } from "../../host-error";
@@ -86,5 +88,11 @@ export async function openEmbedded(directory?: string): Promise<Engine> {
     await stop();
   }
 
-  return { kind: "embedded", pool, close };
+  function freeBytes(): number {
+    if (!claim) return freemem();
+    const { bavail, bsize } = statfsSync(claim.cluster);
+    return bavail * bsize;
+  }
+
+  return { kind: "embedded", pool, freeBytes, close };
 }

@@ -1,9 +1,11 @@
 import fs from "node:fs";
 import { join } from "node:path";
 import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { dump } from "../../../server/storage/backup/dump";
+import { checkBackupFile, countRows } from "../../../server/storage/backup/file";
 import { startPglite } from "../../../server/storage/engines/pglite";
 import { tidy } from "../../../server/storage/engines/upkeep";
-import { openEngine } from "../../../server/storage/open";
+import { openDatabase, openEngine } from "../../../server/storage/open";
 import { scratchFolder } from "../../support/scratch";
 
 describe("the embedded engine", () => {
@@ -38,6 +40,27 @@ describe("the embedded engine", () => {
     client.release(true);
 
     expect((await pool.query(count)).rows).toEqual([{ count: "0" }]);
+  });
+
+  it("serves others during a backup, which sees none of their writes and outlives their failures", async () => {
+    const database = await openDatabase({ memory: true });
+    const { pool, close } = database.engine;
+    onTestFinished(close);
+    await pool.query("create table numbers as select generate_series(1, 5000)");
+    const file = join(scratchFolder(), "today.backup");
+    let others: Promise<unknown> | undefined;
+    let progressed = 0;
+    await dump(database, file, 0, (_step, done) => {
+      progressed = done;
+      others ??= pool
+        .query("select 1 / 0")
+        .catch(() => pool.query("delete from numbers"))
+        .then(() => progressed);
+    });
+
+    expect(await others).toBeLessThan(5000);
+    expect(countRows(await checkBackupFile(file, () => {}))).toBe(5000);
+    expect((await pool.query("select name from pg_cursors")).rows).toEqual([]);
   });
 
   it("vacuums a table full of dead rows", async () => {

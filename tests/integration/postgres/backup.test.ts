@@ -58,23 +58,26 @@ test.each(ENGINES)(
   },
 );
 
-test("a backup is of one moment, whatever is written while it runs", async () => {
-  const server = await serverOn((await newStore()).source);
-  const { vendor, operator } = await server.job("delivered");
-  let writing = true;
-  const writer = (async () => {
-    while (writing) await server.job("delivered", { vendor, operator });
-  })();
-  const files = [];
-  for (let round = 0; round < 3; round++) files.push(await backUp(server));
-  writing = false;
-  await writer;
+test.each(ENGINES)(
+  "a backup of the %s engine is of one moment, whatever is written while it runs",
+  async (engine) => {
+    const server = await serverOn((await newStore(engine)).source);
+    const { vendor, operator } = await server.job("delivered");
+    let writing = true;
+    const writer = (async () => {
+      while (writing) await server.job("delivered", { vendor, operator });
+    })();
+    const files = [];
+    for (let round = 0; round < 3; round++) files.push(await backUp(server));
+    writing = false;
+    await writer;
 
-  for (const file of files) {
-    const { source } = await newStore();
-    await restore(source, file, quiet);
-    const { db, engine } = await openDatabase(source);
-    expect((await checkLogs(db, quiet)).faults).toEqual([]);
-    await engine.close();
-  }
-});
+    for (const file of files) {
+      const { source } = await newStore();
+      await restore(source, file, quiet);
+      const copy = await openDatabase(source);
+      expect((await checkLogs(copy.db, quiet)).faults).toEqual([]);
+      await copy.engine.close();
+    }
+  },
+);

@@ -2,7 +2,7 @@
 // FULL_DISK holds a file named "growth" (those that grow a file) or "every-write" (as on a copy-on-write disk).
 const fs = require("node:fs");
 
-const { openSync, closeSync, writeSync } = fs;
+const { openSync, closeSync, statfsSync, writeSync } = fs;
 const dataFiles = new Set();
 const isOn = (fault) => fs.existsSync(`${process.env.FULL_DISK}/${fault}`);
 
@@ -16,6 +16,8 @@ fs.closeSync = (file) => {
   dataFiles.delete(file);
   closeSync(file);
 };
+
+fs.statfsSync = (path) => ({ ...statfsSync(path), ...(isOn("growth") && { bavail: 0 }) });
 
 fs.writeSync = (file, bytes, ...rest) => {
   const [, length, position] = rest;

@@ -11,7 +11,7 @@ import { startFleet, type Fleet } from "./fleet";
 import { startTraffic, type Traffic } from "./traffic";
 import { until } from "./until";
 
-interface Trial {
+export interface Trial {
   source: Exclude<DatabaseSource, { memory: true }>;
   servers?: number;
   lanes?: number;
