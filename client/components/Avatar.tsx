@@ -20,7 +20,7 @@ export function Avatar({
       aria-hidden
       style={[styles.disc, { width: size, height: size, backgroundColor: tones[tone].background }]}
     >
-      <Text variant={size > 48 ? "figure" : "strong"} tone={tone} allowFontScaling={false}>
+      <Text variant={size > 48 ? "figure" : "strong"} tone={tone} maxFontSizeMultiplier={1}>
         {initials(name)}
       </Text>
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-import { radius, spacing } from "@/constants/theme";
+import { barTextScale, radius, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { Text } from "./Text";
 
@@ -16,7 +16,7 @@ export function Badge({
   if (count === 0) return null;
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: colors.danger }, style]}>
-      <Text variant="caption" color="onAccent" bold numberOfLines={1}>
+      <Text variant="caption" color="onAccent" bold numberOfLines={1} maxFontSizeMultiplier={barTextScale}>
         {count > 99 ? "99+" : count}
       </Text>
     </View>

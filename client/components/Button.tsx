@@ -1,15 +1,24 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import {
+  ActivityIndicator,
+  Platform,
+  StyleSheet,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from "react-native";
 import { radius, sizes, spacing, type ColorName } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { Icon, type IconName } from "./Icon";
+import { Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 const VARIANTS = {
   primary: { ink: "onAccent", fill: "accent", edge: "accent" },
   danger: { ink: "onAccent", fill: "danger", edge: "danger" },
-  outline: { ink: "accent", edge: "accent" },
+  // Filled, so that it keeps its contrast on a notice of any tone.
+  outline: { ink: "accent", fill: "page", edge: "accent" },
   dashed: { ink: "accent", edge: "accent" },
   plain: { ink: "accent" },
 } as const;
@@ -22,7 +31,7 @@ interface Props {
   icon?: IconName;
   loading?: boolean;
   disabled?: boolean;
-  /** Shares a row equally with its neighbours. */
+  /** Shares a ButtonRow with its neighbours. */
   grow?: boolean;
   /** What a screen reader says, where the title alone is ambiguous. */
   label?: string;
@@ -70,9 +79,15 @@ export function Button({
   );
 }
 
+/** Buttons that do not fit side by side take a line each. */
+export function ButtonRow(props: ViewProps): ReactElement {
+  return <Row wrap align="stretch" {...props} />;
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.button,
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -83,6 +98,15 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   small: { minHeight: sizes.touch, borderRadius: radius.full },
-  grow: { flex: 1, paddingHorizontal: spacing.sm },
+  // Equal shares, unless a title needs more to stay on one line. A phone has no `fit-content`, and comes close.
+  grow: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
+    ...Platform.select<object>({
+      web: { flexBasis: 0, minWidth: "fit-content" },
+      default: { minWidth: "38%" },
+    }),
+  },
   dashed: { borderStyle: "dashed" },
 });

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { columns, overlayShadow, radius, spacing } from "@/constants/theme";
+import { columns, radius, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
-import { Button } from "./Button";
-import { Row } from "./Layout";
+import { Button, ButtonRow } from "./Button";
 import { ErrorNotice } from "./Notice";
 import { Overlay } from "./Overlay";
 import { Text } from "./Text";
@@ -26,9 +25,6 @@ interface Props {
   onCancel: () => void;
 }
 
-/** Past this, a label such as a large price would break in mid-word on a small phone. */
-const LONG_LABEL = 16;
-
 /** A floating card that asks before something that cannot be undone. */
 export function ConfirmDialog({
   visible = true,
@@ -44,7 +40,7 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: Props): ReactElement | null {
-  const { colors } = useTheme();
+  const { floating } = useTheme();
   const { bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
@@ -52,7 +48,7 @@ export function ConfirmDialog({
       <View style={[styles.frame, { paddingBottom: bottom + spacing.lg }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={[styles.card, { backgroundColor: colors.page }]}
+          style={[styles.card, floating]}
           contentContainerStyle={styles.content}
         >
           <Text variant="figure" role="heading">
@@ -61,7 +57,7 @@ export function ConfirmDialog({
           {message ? <Text color="muted">{message}</Text> : null}
           {children}
           <ErrorNotice error={error} />
-          <Row align="stretch">
+          <ButtonRow>
             <Button title={cancelLabel} variant="outline" grow onPress={onCancel} />
             {confirmLabel ? (
               <Button
@@ -71,10 +67,9 @@ export function ConfirmDialog({
                 loading={loading}
                 disabled={disabled}
                 onPress={onConfirm}
-                style={confirmLabel.length > LONG_LABEL && styles.wider}
               />
             ) : null}
-          </Row>
+          </ButtonRow>
         </ScrollView>
       </View>
     </Overlay>
@@ -88,7 +83,6 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     paddingHorizontal: spacing.md,
   },
-  wider: { flexGrow: 2 },
-  card: { borderRadius: radius.roomy, ...overlayShadow },
+  card: { borderRadius: radius.roomy },
   content: { gap: spacing.md, padding: spacing.xl },
 });

@@ -21,13 +21,15 @@ export function DateTimeInput({
   onBlur,
   onSubmitEditing,
 }: DateTimeInputProps): ReactElement {
-  const { colors, dark } = useTheme();
+  const { colors, dark, textScale } = useTheme();
   const input = useRef<HTMLInputElement>(null);
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
   const [focused, setFocused] = useState(false);
   // A year is 0002 on the way to 2031, and must stay as typed while it means no time yet.
   const [typed, setTyped] = useState<string | null>(null);
   const box = useInputBox({ focused, invalid });
+  // The browser's control cannot wrap, and any larger would not fit a phone.
+  const fontSize = typography.body.fontSize * Math.min(textScale, 1.4);
   const shown = (time: string): string => (dateOnly ? time.slice(0, 10) : time);
 
   return (
@@ -56,7 +58,7 @@ export function DateTimeInput({
             onBlur?.();
           }}
           onKeyDown={({ key }) => key === "Enter" && onSubmitEditing?.()}
-          style={{ ...INPUT, color: colors.text, colorScheme: dark ? "dark" : "light" }}
+          style={{ ...INPUT, fontSize, color: colors.text, colorScheme: dark ? "dark" : "light" }}
         />
         {zoneNote ? (
           <Text aria-hidden variant="caption" color="muted" numberOfLines={2}>
@@ -75,7 +77,7 @@ const INPUT: CSSProperties = {
   border: "none",
   outline: "none",
   background: "none",
-  font: `${typography.body.fontSize}px system-ui, sans-serif`,
+  fontFamily: "system-ui, sans-serif",
 };
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useTheme } from "@/contexts/ThemeContext";
 import { Card } from "./Card";
 import { Divider, Row, Stack } from "./Layout";
 import { Text } from "./Text";
@@ -11,6 +12,8 @@ interface Props {
 }
 
 export function DetailTable({ title, rows }: Props): ReactElement {
+  const large = useTheme().largeText;
+  const Line = large ? Stack : Row;
   return (
     <Card>
       {title ? (
@@ -23,11 +26,11 @@ export function DetailTable({ title, rows }: Props): ReactElement {
         .map(({ label, value }, index) => (
           <Fragment key={label}>
             {index > 0 && <Divider />}
-            <Row gap="md" align="flex-start">
-              <Text variant="small" color="muted" style={styles.label}>
+            <Line gap={large ? "none" : "md"} align="stretch">
+              <Text variant="small" color="muted" style={!large && styles.beside}>
                 {label}
               </Text>
-              <Stack grow>
+              <Stack grow={!large}>
                 {typeof value === "object" ? (
                   value
                 ) : (
@@ -36,7 +39,7 @@ export function DetailTable({ title, rows }: Props): ReactElement {
                   </Text>
                 )}
               </Stack>
-            </Row>
+            </Line>
           </Fragment>
         ))}
     </Card>
@@ -44,5 +47,5 @@ export function DetailTable({ title, rows }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { width: "34%", maxWidth: 160, flexShrink: 0 },
+  beside: { width: "34%", maxWidth: 160, flexShrink: 0 },
 });

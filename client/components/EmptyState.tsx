@@ -1,36 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { spacing, type Tone } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
 import { Card } from "./Card";
-import { IconDisc, type IconName } from "./Icon";
-import { Text } from "./Text";
+import { Headline, type HeadlineProps } from "./Headline";
 
-interface Props {
-  icon: IconName;
-  title: string;
-  hint?: string;
-  tone?: Tone;
-  /** The button for the next step. */
-  action?: ReactNode;
-}
-
-export function EmptyState({ icon, title, hint, tone, action }: Props): ReactElement {
+/** `action` is the button for the next step. */
+export function EmptyState({ action, ...headline }: HeadlineProps & { action?: ReactNode }): ReactElement {
   return (
     <Card roomy style={styles.card}>
-      <IconDisc name={icon} tone={tone} />
-      <Text variant="heading" center>
-        {title}
-      </Text>
-      {hint ? (
-        <Text variant="small" color="muted" center>
-          {hint}
-        </Text>
-      ) : null}
+      <Headline variant="heading" {...headline} />
       {action}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", paddingVertical: spacing.xxxl },
+  card: { alignItems: "center", gap: spacing.lg, paddingVertical: spacing.xxxl },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { sizes, spacing, typography } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
+import { enlarged } from "@/platform/text-size";
 import { useInputBox } from "./Labelled";
 
 export interface InputProps extends TextInputProps {
@@ -20,9 +21,10 @@ export function Input({
   onBlur,
   ...rest
 }: InputProps & { invalid?: boolean }): ReactElement {
-  const { colors, dark } = useTheme();
+  const { colors, dark, textScale } = useTheme();
   const [focused, setFocused] = useState(false);
   const box = useInputBox({ focused, invalid });
+  const size = enlarged(typography.body, textScale);
   return (
     <View style={box}>
       {left}
@@ -38,7 +40,7 @@ export function Input({
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, rest.multiline && styles.multiline, { color: colors.text }, style]}
+        style={[styles.input, size, rest.multiline && styles.multiline, { color: colors.text }, style]}
         {...rest}
       />
       {right}

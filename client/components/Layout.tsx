@@ -20,17 +20,19 @@ export function Stack({ gap = "md", align, grow, style, ...rest }: StackProps): 
 }
 
 interface RowProps extends StackProps {
-  /** Pushes the children to the two ends. */
+  /** Pushes the children to the two ends. With large text they wrap, unless `wrap` is false. */
   between?: boolean;
   wrap?: boolean;
 }
 
 export function Row({ gap = "sm", align = "center", between, wrap, style, ...rest }: RowProps): ReactElement {
+  const { largeText } = useTheme();
+  const wraps = wrap ?? (between && largeText);
   return (
     <Stack
       gap={gap}
       align={align}
-      style={[styles.row, between && styles.between, wrap && styles.wrap, style]}
+      style={[styles.row, between && styles.between, wraps && styles.wrap, style]}
       {...rest}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { spacing } from "@/constants/theme";
+import { useSession } from "@/contexts/SessionContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useOnline } from "@/hooks/useOnline";
 import { useWaiting } from "@/hooks/useWaiting";
@@ -11,12 +12,14 @@ import { Text } from "./Text";
 export function OfflineBanner(): ReactElement | null {
   const { tones } = useTheme();
   const waiting = useWaiting();
+  const { profile } = useSession();
   if (useOnline()) return null;
+  const meanwhile = profile ? "showing what was saved" : "connect to carry on";
   return (
     <Row role="status" style={[styles.banner, { backgroundColor: tones.neutral.background }]}>
       <Icon name="wifi-off" size={16} />
       <Text variant="small" bold>
-        {waiting ? `Offline · ${waiting} waiting` : "Offline · showing what was saved"}
+        {`Offline · ${waiting ? `${waiting} waiting` : meanwhile}`}
       </Text>
     </Row>
   );

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useWide } from "@/hooks/useWide";
 import { KeyboardAvoidingView } from "@/platform/keyboard";
 import { GestureRoot } from "@/platform/gestures";
+import { FadingModal } from "@/platform/modal";
 
 interface Props {
   title: string;
@@ -19,14 +20,7 @@ export function Overlay({ title, onClose, children }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const wide = useWide();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <FadingModal aria-label={title} onRequestClose={onClose}>
       <GestureRoot style={styles.fill}>
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.backdrop }]}>
           <View style={[styles.stage, wide && styles.centered, { paddingTop: top + spacing.xxl }]}>
@@ -35,7 +29,7 @@ export function Overlay({ title, onClose, children }: Props): ReactElement {
           </View>
         </KeyboardAvoidingView>
       </GestureRoot>
-    </Modal>
+    </FadingModal>
   );
 }
 

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { ActivityIndicator, Image, StyleSheet, useWindowDimensions, View } from "react-native";
-import { radius, spacing } from "@/constants/theme";
+import { columns, radius, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useOnline } from "@/hooks/useOnline";
 import { fetchPhoto } from "@/lib/fetch-photo";
 import { openPhoto, type OpenedPhoto } from "@/platform/photos";
-import { Icon } from "./Icon";
+import { Icon, IconDisc } from "./Icon";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -42,7 +42,7 @@ function Picture({
     };
   }, [kept, path]);
 
-  const frame = [styles.frame, { height, backgroundColor: colors.card }];
+  const frame = [styles.frame, { minHeight: height, backgroundColor: colors.card }];
   if (photo === "loading") {
     return (
       <View style={frame}>
@@ -67,10 +67,13 @@ function Picture({
         <Image
           aria-label={label}
           source={source}
-          resizeMode="contain"
+          resizeMode="cover"
           onError={() => setPhoto(null)}
           style={StyleSheet.absoluteFill}
         />
+        <View style={styles.corner}>
+          <IconDisc name="maximize-2" tone="neutral" size={32} />
+        </View>
       </Touchable>
       <Sheet visible={enlarged} title={label} onClose={() => setEnlarged(false)}>
         <Image
@@ -84,7 +87,7 @@ function Picture({
   );
 }
 
-/** A whole photo, which a tap enlarges. Draws nothing when there is none. */
+/** A photo, cropped until a tap enlarges it. Draws nothing when there is none. */
 export function Photo(props: Props): ReactElement | null {
   const [tries, setTries] = useState(0);
   const online = useOnline();
@@ -99,7 +102,9 @@ export function Photo(props: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  corner: { position: "absolute", right: spacing.sm, bottom: spacing.sm },
   frame: {
+    maxWidth: columns.narrow,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,

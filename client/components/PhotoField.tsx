@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
-import { Button } from "./Button";
+import { Button, ButtonRow } from "./Button";
 import { IconButton } from "./IconButton";
 import { Labelled, type LabelledProps } from "./Labelled";
-import { Row } from "./Layout";
 import { Photo } from "./Photo";
 
 interface Props extends LabelledProps {
@@ -23,7 +22,7 @@ export function PhotoField({ value, path, onChange, children, error, ...labelled
     <Labelled {...labelled} error={failure?.message ?? error}>
       <Photo label={labelled.label} kept={value} path={path} />
       {children}
-      <Row>
+      <ButtonRow>
         <Button
           title="Camera"
           label="Take a photo with the camera"
@@ -47,7 +46,7 @@ export function PhotoField({ value, path, onChange, children, error, ...labelled
         {value || path ? (
           <IconButton icon="trash-2" label="Remove the photo" color="danger" onPress={() => onChange(null)} />
         ) : null}
-      </Row>
+      </ButtonRow>
     </Labelled>
   );
 }

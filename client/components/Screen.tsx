@@ -5,7 +5,7 @@ import { columns, spacing, type Column } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "@/platform/keyboard";
-import { Row } from "./Layout";
+import { ButtonRow } from "./Button";
 
 /** A centred column with the page's gutter. */
 export function columnStyle(column: Column): ViewStyle {
@@ -54,7 +54,7 @@ export function Screen({
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { backgroundColor: colors.page, borderColor: colors.border }]}
         >
-          <Row style={columnStyle(column)}>{footer}</Row>
+          <ButtonRow style={columnStyle(column)}>{footer}</ButtonRow>
         </KeyboardStickyView>
       ) : null}
     </View>

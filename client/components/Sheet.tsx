@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { overlayShadow, radius, spacing } from "@/constants/theme";
+import { radius, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useWide } from "@/hooks/useWide";
 import { SlidingPanel } from "@/platform/gestures";
+import { ButtonRow } from "./Button";
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
 import { Overlay } from "./Overlay";
@@ -21,7 +22,7 @@ interface Props {
 
 /** A bottom sheet on a phone, and a centred dialog on a wide screen. */
 export function Sheet({ visible = true, title, onClose, children, footer }: Props): ReactElement | null {
-  const { colors } = useTheme();
+  const { floating } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const wide = useWide();
   if (!visible) return null;
@@ -31,11 +32,12 @@ export function Sheet({ visible = true, title, onClose, children, footer }: Prop
         onDismiss={onClose}
         style={[
           styles.sheet,
-          wide && styles.floating,
-          { backgroundColor: colors.page, paddingBottom: bottom + spacing.lg },
+          floating,
+          wide ? styles.dialog : styles.docked,
+          { paddingBottom: bottom + spacing.lg },
         ]}
         handle={
-          <Row between style={styles.head}>
+          <Row between wrap={false} style={styles.head}>
             <Text variant="figure" role="heading">
               {title}
             </Text>
@@ -46,7 +48,7 @@ export function Sheet({ visible = true, title, onClose, children, footer }: Prop
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+        {footer ? <ButtonRow style={styles.footer}>{footer}</ButtonRow> : null}
       </SlidingPanel>
     </Overlay>
   );
@@ -59,9 +61,9 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderTopLeftRadius: radius.roomy,
     borderTopRightRadius: radius.roomy,
-    ...overlayShadow,
   },
-  floating: { borderRadius: radius.roomy },
+  docked: { borderBottomWidth: 0 },
+  dialog: { borderRadius: radius.roomy },
   head: {
     paddingTop: spacing.lg,
     paddingBottom: spacing.xs,

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ToastProvider } from "react-native-toast-notifications";
-import { columns, overlayShadow, radius, spacing } from "@/constants/theme";
+import { columns, radius, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { ToastDetails } from "@/hooks/useToast";
 import { IconDisc } from "./Icon";
@@ -20,20 +20,14 @@ function ToastCard({
   onPress,
   onHide,
 }: ToastDetails & { title: ReactNode; onHide: () => void }): ReactElement {
-  const { colors, tones, dark } = useTheme();
+  const { tones, floating } = useTheme();
   const width = Math.min(useWindowDimensions().width, columns.narrow) - 2 * spacing.lg;
   const press = (): void => {
     onHide();
     onPress?.();
   };
   return (
-    <Touchable
-      onPress={press}
-      style={[
-        styles.card,
-        { width, backgroundColor: dark ? colors.card : colors.page, borderColor: tones[tone].text },
-      ]}
-    >
+    <Touchable onPress={press} style={[floating, styles.card, { width, borderLeftColor: tones[tone].text }]}>
       <Row gap="md" role="status">
         <IconDisc name={TONE_ICONS[tone]} tone={tone} size={36} />
         <Stack gap="none" grow>
@@ -55,8 +49,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     <ToastProvider
       placement="top"
       duration={SHOWN_MS}
-      // The library keeps clear of the status bar by itself on iOS alone.
-      offsetTop={spacing.xs + (process.env.EXPO_OS === "android" ? top : 0)}
+      // Below the header, so that Back stays in reach. Only on iOS does the library allow for the status bar.
+      offsetTop={sizes.header + (process.env.EXPO_OS === "android" ? top : 0)}
       renderToast={({ message, data, onHide }) => <ToastCard title={message} onHide={onHide} {...data} />}
     >
       {children}
@@ -66,11 +60,11 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
-    marginTop: spacing.xs,
-    marginBottom: spacing.sm,
+    // Room for the shadow, which the library would cut off.
+    marginTop: spacing.sm,
+    marginBottom: spacing.md,
     padding: spacing.md,
     borderRadius: radius.control,
     borderLeftWidth: 4,
-    ...overlayShadow,
   },
 });

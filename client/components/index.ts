@@ -1,5 +1,5 @@
 export { Avatar } from "./Avatar";
-export { Button } from "./Button";
+export { Button, ButtonRow } from "./Button";
 export { Card } from "./Card";
 export { Chips } from "./Chips";
 export { ConfirmDialog } from "./ConfirmDialog";

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from "react-native";
+import { Platform, type TextStyle, type ViewStyle } from "react-native";
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 
@@ -34,6 +34,9 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 18 },
   mono: { fontSize: 12, lineHeight: 18, fontFamily: monospace },
 } as const satisfies Record<string, TextStyle>;
+
+/** The most that text grows in the header, the tab bar and badges, which have no room to give. */
+export const barTextScale = 1.2;
 
 export type Tone = "success" | "info" | "active" | "warning" | "danger" | "neutral" | "accent";
 
@@ -106,24 +109,35 @@ export type Accent = keyof typeof light.accents;
 
 export interface Theme {
   dark: boolean;
+  /** How many times larger than usual the reader wants text. */
+  textScale: number;
+  /** So large that things which share a line on a phone need a line each. */
+  largeText: boolean;
   colors: typeof light.colors & { accent: string; tint: string };
   tones: Record<Tone, { text: string; background: string }>;
+  /** The surface of what floats over the page. Nothing else casts a shadow, and in the dark an edge stands in for it. */
+  floating: ViewStyle;
 }
 
 export type ColorName = keyof Theme["colors"];
 
-export function buildTheme(isDark: boolean, role: Accent): Theme {
+export function buildTheme(isDark: boolean, role: Accent, textScale: number): Theme {
   const { colors, accents, tones } = isDark ? dark : light;
   const { accent, tint } = accents[role];
   return {
     dark: isDark,
+    textScale,
+    largeText: textScale > 1.25,
     colors: { ...colors, accent, tint },
     tones: { ...tones, accent: { text: accent, background: tint } },
+    floating: {
+      backgroundColor: colors.page,
+      ...(isDark
+        ? { borderWidth: 1, borderColor: colors.border }
+        : { boxShadow: "0 2px 10px rgba(17, 24, 39, 0.22)" }),
+    },
   };
 }
-
-/** Only what floats over the page casts a shadow. */
-export const overlayShadow = { boxShadow: "0 8px 24px rgba(17, 24, 39, 0.18)" } as const;
 
 /** Scanners need dark on light, whatever the theme. */
 export const qrColors = { ink: light.colors.text, paper: light.colors.page } as const;

@@ -90,11 +90,16 @@ export function plural(count: number, noun: string, nouns = `${noun}s`): string 
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-/** Joins the parts that are there. An Arabic or Hebrew name is isolated, or it would reorder a number beside it. */
+/** For a name among other words. An Arabic or Hebrew one would turn the line round, or reorder a number beside it. */
+export function isolated(name: string): string {
+  return RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+}
+
+/** Joins the parts that are there. */
 export function joinParts(parts: readonly (string | false | null | undefined)[], between = " · "): string {
   return parts
     .flatMap((part) => part || [])
-    .map((part) => (RIGHT_TO_LEFT.test(part) ? `\u200e\u2068${part}\u2069` : part))
+    .map(isolated)
     .join(between);
 }
 

@@ -5,7 +5,7 @@ import { IconButton, Row, Text } from "@/components";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { columnStyle } from "@/components/Screen";
 import { Wordmark } from "@/components/Wordmark";
-import { sizes, spacing, type Column } from "@/constants/theme";
+import { barTextScale, sizes, spacing, type Column } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useWide } from "@/hooks/useWide";
 import { Bell } from "./Bell";
@@ -25,7 +25,12 @@ export function AppHeader({ title, home, onBack, right, column = "regular" }: Pr
   const wide = useWide();
   const back = onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />;
   const heading = (
-    <Text variant={wide ? "title" : "heading"} role="heading" numberOfLines={1}>
+    <Text
+      variant={wide ? "title" : "heading"}
+      role="heading"
+      numberOfLines={1}
+      maxFontSizeMultiplier={wide ? undefined : barTextScale}
+    >
       {title}
     </Text>
   );
@@ -34,7 +39,7 @@ export function AppHeader({ title, home, onBack, right, column = "regular" }: Pr
     return (
       <View style={{ backgroundColor: colors.page, paddingTop: top }}>
         <OfflineBanner />
-        <Row between style={[columnStyle(column), styles.wide]}>
+        <Row between style={[columnStyle(column), styles.wide, home && styles.overHeading]}>
           {!home && (
             <Row grow style={styles.bar}>
               {back && <View style={styles.hanging}>{back}</View>}
@@ -65,6 +70,8 @@ const styles = StyleSheet.create({
   bar: { minHeight: sizes.header },
   narrow: { paddingHorizontal: spacing.xs + 2 },
   wide: { paddingTop: spacing.md },
+  // Puts the heading that the screen draws where every other title stands.
+  overHeading: { paddingTop: spacing.lg },
   hanging: { marginLeft: -spacing.md },
   side: { flexGrow: 1, flexBasis: 0, minWidth: sizes.touch },
   end: { justifyContent: "flex-end" },

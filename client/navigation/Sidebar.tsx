@@ -48,14 +48,22 @@ interface Props {
 }
 
 export function Sidebar({ tabs, current, onOpen }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const { business_name } = useProfile();
   const unread = useAlerts().first?.unread;
   return (
     <View
       role="navigation"
-      style={[styles.sidebar, { borderColor: colors.border, paddingTop: top, paddingBottom: bottom }]}
+      style={[
+        styles.sidebar,
+        {
+          width: sizes.sidebar * Math.min(textScale, WIDEST),
+          borderColor: colors.border,
+          paddingTop: top,
+          paddingBottom: bottom,
+        },
+      ]}
     >
       <View style={styles.block}>
         <Wordmark />
@@ -95,10 +103,12 @@ export function Sidebar({ tabs, current, onOpen }: Props): ReactElement {
   );
 }
 
+/** It widens with large text, as far as the longest label needs. */
+const WIDEST = 1.25;
 const EDGE = 3;
 
 const styles = StyleSheet.create({
-  sidebar: { width: sizes.sidebar, borderRightWidth: 1, gap: spacing.xs },
+  sidebar: { borderRightWidth: 1, gap: spacing.xs },
   block: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
   item: {
     minHeight: sizes.input,

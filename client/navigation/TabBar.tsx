@@ -2,7 +2,7 @@ import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from "@reac
 import { use, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text, Touchable } from "@/components";
-import { sizes, spacing } from "@/constants/theme";
+import { barTextScale, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import { useWide } from "@/hooks/useWide";
 import { JobsBadge } from "./JobUpkeep";
@@ -45,7 +45,7 @@ export function TabBar({
                   color={color}
                   bold={selected}
                   numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
+                  maxFontSizeMultiplier={barTextScale}
                 >
                   {label}
                 </Text>

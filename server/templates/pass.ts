@@ -18,26 +18,30 @@ export interface Pass {
 
 const STYLE = `
   main { max-width: 400px; margin: 0 auto; padding: 16px; text-align: center; display: grid; gap: 12px; }
-  h1 { font-size: 24px; line-height: 32px; }
-  h2 { font-size: 15px; }
+  main > *, section > * { text-wrap: balance; }
+  h1 { font-size: 1.5rem; line-height: 1.33; }
+  h2 { font-size: 0.95rem; }
   section { background: var(--card); border-radius: 32px; padding: 20px; display: grid; gap: 12px; justify-items: center; }
   .code { font: 700 48px/1.1 ui-monospace, Menlo, monospace; letter-spacing: 0.35em; padding-left: 0.35em; white-space: nowrap; }
   .qr { width: min(240px, 100%); }
   .qr svg { display: block; border-radius: 16px; }
-  .job { border-radius: 20px; padding: 16px; grid-template-columns: 1fr auto; align-items: center; justify-items: start; text-align: start; }
+  .job { border-radius: 20px; padding: 16px; display: flex; flex-wrap: wrap; justify-content: space-between; align-items: center; text-align: start; }
+  .job div { flex: 1 1 8rem; }
   .reference { font-family: ui-monospace, Menlo, monospace; }
-  .pill { background: var(--pill); color: var(--on-pill); border-radius: 99px; padding: 3px 12px; font-size: 12px; font-weight: 600; }
+  .pill { background: var(--pill); color: var(--on-pill); border-radius: 99px; padding: 3px 12px; font-size: 0.75rem; font-weight: 600; }
+  .delivered { background: var(--good); color: var(--on-good); }
+  .failed, .cancelled { background: var(--bad); color: var(--on-bad); }
   @media print { section { border: 1px solid var(--border); break-inside: avoid; } }`;
 
 const WORDS = {
   pickup: {
     title: "A courier is coming to collect",
-    due: "ready from",
+    due: "Ready from",
     advice: "Show this only as you hand the parcel over.",
   },
   delivery: {
     title: "A parcel is on its way",
-    due: "due by",
+    due: "Due by",
     advice: "Show this only once the parcel is in your hands.",
   },
 };
@@ -93,7 +97,7 @@ export async function renderPass(pass: Pass): Promise<string> {
   const title = pass.secret ? words.title : (SPENT_TITLES[pass.status] ?? "The parcel was collected");
   return passPage(
     title,
-    html`<p class="muted">From <bdi>${pass.sender}</bdi>${pass.secret && `, ${words.due} ${due}`}</p>
+    html`<p class="muted">From <bdi>${pass.sender}</bdi>${pass.secret && html`<br />${words.due} ${due}`}</p>
       ${pass.secret ? await codeCard(pass.handover, pass.secret) : html`<section><p>This code is no longer needed.</p></section>`}
       <section class="job">
         <div>
@@ -102,7 +106,7 @@ export async function renderPass(pass: Pass): Promise<string> {
           </p>
           <p class="muted reference">${pass.reference}</p>
         </div>
-        <span class="pill">${STATUS_WORDS[pass.status]}</span>
+        <span class="pill ${pass.status}">${STATUS_WORDS[pass.status]}</span>
       </section>`,
   );
 }

@@ -12,7 +12,10 @@ test("with notifications denied, an alert is a banner that opens its request", a
   await server.bid(operator, request);
   const banner = page.getByRole("status").filter({ hasText: /bid/i });
   await expect(banner).toBeVisible();
-  await expect(button(page, "Alerts, 1 unread")).toBeVisible();
+  const bell = button(page, "Alerts, 1 unread");
+  await expect(bell).toBeVisible();
+  const { y, height } = (await bell.boundingBox())!;
+  await expect.poll(async () => (await banner.boundingBox())!.y).toBeGreaterThan(y + height);
   await banner.click();
   await expect(page).toHaveURL(`/vendor/requests/${request.id}`);
 });

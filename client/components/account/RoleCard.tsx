@@ -4,33 +4,22 @@ import type { Role } from "@shared/rules/lifecycle";
 import { useTheme } from "@/contexts/ThemeContext";
 import { ROLE_WORDS } from "@/domain/status";
 import { Card } from "../Card";
-import { IconDisc } from "../Icon";
-import { Stack } from "../Layout";
-import { Text } from "../Text";
+import { Headline } from "../Headline";
 
 const PITCHES = {
-  vendor: { icon: "package", lines: ["I have things to send.", "Post a request and choose among the bids."] },
-  operator: { icon: "truck", lines: ["I make deliveries.", "Bid on requests nearby and run the jobs."] },
+  vendor: { icon: "package", hint: "I have things to send.\nPost a request and choose among the bids." },
+  operator: { icon: "truck", hint: "I make deliveries.\nBid on requests nearby and run the jobs." },
 } as const;
 
 export function RoleCard({ role, onPress }: { role: Role; onPress: () => void }): ReactElement {
   const { colors } = useTheme();
-  const { icon, lines } = PITCHES[role];
   return (
     <Card roomy onPress={onPress} style={[styles.card, { borderColor: colors.accent }]}>
-      <IconDisc name={icon} />
-      <Text variant="figure">{ROLE_WORDS[role]}</Text>
-      <Stack gap="none">
-        {lines.map((line) => (
-          <Text key={line} variant="small" color="muted" center>
-            {line}
-          </Text>
-        ))}
-      </Stack>
+      <Headline variant="figure" title={ROLE_WORDS[role]} {...PITCHES[role]} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", borderWidth: 2 },
+  card: { borderWidth: 2 },
 });

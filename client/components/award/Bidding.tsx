@@ -3,7 +3,7 @@ import { useFormState } from "react-hook-form";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import type { RequestDetail } from "@shared/contract/views";
 import { pinOf } from "@shared/rules/distance";
-import { Button, ErrorNotice, Notice, Row, Screen, Stack, Text } from "@/components";
+import { Button, ButtonRow, ErrorNotice, Notice, Row, Screen, Stack, Text } from "@/components";
 import { PinMap } from "@/components/map/PinMap";
 import { PartyCard } from "@/components/request/PartyCard";
 import { RequestCard } from "@/components/request/RequestCard";
@@ -31,7 +31,15 @@ export function Bidding({ request }: { request: RequestDetail }): ReactElement {
 
   const buttons = writing ? (
     <>
-      {pending && <Button title="Discard changes" variant="outline" grow onPress={bidding.stopEditing} />}
+      {pending && (
+        <Button
+          title="Discard"
+          label="Discard changes"
+          variant="outline"
+          grow
+          onPress={bidding.stopEditing}
+        />
+      )}
       <Button
         title={pending ? "Save bid" : "Place bid"}
         grow
@@ -62,7 +70,7 @@ export function Bidding({ request }: { request: RequestDetail }): ReactElement {
         </Notice>
       ) : null}
       <ErrorNotice error={errors.root} />
-      <Row>{buttons}</Row>
+      <ButtonRow>{buttons}</ButtonRow>
     </Stack>
   );
 

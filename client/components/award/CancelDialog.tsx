@@ -5,6 +5,7 @@ import { routes } from "@shared/contract";
 import type { RequestDetail } from "@shared/contract/views";
 import { needsReason } from "@shared/rules/lifecycle";
 import { ConfirmDialog, FormField } from "@/components";
+import { isolated } from "@/domain/format";
 import { showRequest } from "@/hooks/useRequest";
 import { useWrite } from "@/hooks/useWrite";
 import { showRefusal } from "@/lib/form-errors";
@@ -16,7 +17,8 @@ interface Props {
 }
 
 function consequence({ operator, bid_count }: RequestDetail): string {
-  if (operator) return `${operator.business_name} will be told why, and both codes will stop working.`;
+  if (operator)
+    return `${isolated(operator.business_name)} will be told why, and both codes will stop working.`;
   return bid_count ? "It leaves the marketplace, and its bids are declined." : "It leaves the marketplace.";
 }
 

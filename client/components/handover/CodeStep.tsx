@@ -8,7 +8,7 @@ import { refusedMove } from "@/domain/jobs";
 import { useClock } from "@/hooks/useClock";
 import type { JobRun } from "@/hooks/useJobRun";
 import { CodeBoxes } from "./CodeBoxes";
-import { Countdown } from "./Countdown";
+import { LockCountdown } from "./LockCountdown";
 import { Scanner } from "./Scanner";
 import { StepCard } from "./StepCard";
 
@@ -45,8 +45,8 @@ export function CodeStep({ job, handover }: CodeProps): ReactElement {
       />
       {locked && lockedUntil ? (
         <Notice tone="danger" icon="lock" title={`Locked after ${LIMITS.codeTries} wrong tries.`}>
-          Try again in <Countdown until={lockedUntil} tone="danger" />. {job.request.vendor.business_name} has
-          been told.
+          Try again in <LockCountdown until={lockedUntil} tone="danger" />. {job.request.vendor.business_name}{" "}
+          has been told.
         </Notice>
       ) : (
         <Text variant="small" color={wrong && !job.checking ? "danger" : "muted"} role="status" center>

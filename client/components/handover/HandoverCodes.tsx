@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { routes } from "@shared/contract";
 import type { CodeState, RequestDetail } from "@shared/contract/views";
 import { HANDOVERS, isActive, type Handover } from "@shared/rules/lifecycle";
 import { LIMITS } from "@shared/rules/limits";
 import {
   Button,
+  ButtonRow,
   Card,
-  ConfirmDialog,
   IconButton,
   MenuRow,
   Notice,
@@ -18,17 +17,17 @@ import {
   Text,
 } from "@/components";
 import { spacing } from "@/constants/theme";
-import { capitalize, plural } from "@/domain/format";
+import { capitalize, isolated, plural } from "@/domain/format";
 import { triesLeft } from "@/domain/handover";
 import { useClock } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
 import { useOnline } from "@/hooks/useOnline";
 import { useToast } from "@/hooks/useToast";
-import { useWrite } from "@/hooks/useWrite";
 import { copyText, shareText } from "@/platform/share";
 import { CodeDigits } from "./CodeDigits";
 import { CodeQr } from "./CodeQr";
-import { Countdown } from "./Countdown";
+import { LockCountdown } from "./LockCountdown";
+import { ReplaceCodeDialog } from "./ReplaceCodeDialog";
 
 const ADVICE: Record<Handover, { vendor: string; holder: string }> = {
   pickup: {
@@ -51,7 +50,7 @@ function WrongTries({ state }: { state: CodeState }): ReactElement | null {
   if (left === 0 && state.locked_until) {
     return (
       <Notice tone="warning" icon="lock" title={`Locked after ${LIMITS.codeTries} wrong tries.`}>
-        The courier can try again in <Countdown until={state.locked_until} tone="warning" />.
+        The courier can try again in <LockCountdown until={state.locked_until} tone="warning" />.
       </Notice>
     );
   }
@@ -60,28 +59,6 @@ function WrongTries({ state }: { state: CodeState }): ReactElement | null {
       Entered wrongly {plural(LIMITS.codeTries - left, "time")}. {plural(left, "try", "tries")} left.
     </Text>
   ) : null;
-}
-
-function ReplaceDialog({ request, handover, onClose }: CodeProps & { onClose: () => void }): ReactElement {
-  const toast = useToast();
-  const replace = useWrite(routes.replaceCode, {
-    onSuccess: () => {
-      toast.show(`New ${handover} code`, { body: "Send it to whoever had the old one.", tone: "success" });
-      onClose();
-    },
-  });
-  return (
-    <ConfirmDialog
-      title={`Replace the ${handover} code?`}
-      message="The old code, its QR and its link stop working at once. The courier is told, and a lock that is running stays."
-      confirmLabel="Replace"
-      danger
-      loading={replace.isPending}
-      error={replace.error}
-      onConfirm={() => replace.mutate({ params: { id: request.id }, body: { handover } })}
-      onCancel={onClose}
-    />
-  );
 }
 
 function CodeCard({ request, handover }: CodeProps): ReactElement | null {
@@ -96,10 +73,9 @@ function CodeCard({ request, handover }: CodeProps): ReactElement | null {
 
   const title = `${capitalize(handover)} code`;
   const live = !state.used_at && isActive(request.status);
-  const message = `${request.vendor.business_name}: the ${handover} code for parcel ${request.reference} is ${code}. ${ADVICE[handover].holder}\n${link}`;
+  const message = `${isolated(request.vendor.business_name)}: the ${handover} code for parcel ${request.reference} is ${code}. ${ADVICE[handover].holder}\n${link}`;
   const close = (): void => setOpen(null);
-  const copied = (): void =>
-    toast.show("Code and link copied", { body: "Paste them into a message.", tone: "success" });
+  const copied = (): void => toast.show("Code and link copied", { body: "Paste them into a message." });
   const failed = (): void =>
     toast.show("That could not be shared", { body: "Show the QR, or read the code out.", tone: "danger" });
   const send = (): void => void shareText(message).then((how) => how === "copied" && copied(), failed);
@@ -130,17 +106,18 @@ function CodeCard({ request, handover }: CodeProps): ReactElement | null {
       <Row between wrap>
         <CodeDigits code={code} spent={!live} />
         {live && (
-          <Row>
+          <ButtonRow style={styles.actions}>
             <Button
               title="QR"
               label={`Show the ${handover} QR`}
               icon="maximize"
               variant="outline"
               small
+              grow
               onPress={() => setOpen("qr")}
             />
-            <Button title="Send" label={`Send the ${handover} code`} icon="share" small onPress={send} />
-          </Row>
+            <Button title="Send" label={`Send the ${handover} code`} icon="share" small grow onPress={send} />
+          </ButtonRow>
         )}
       </Row>
       {live && (
@@ -174,7 +151,9 @@ function CodeCard({ request, handover }: CodeProps): ReactElement | null {
               onPress={() => setOpen("replace")}
             />
           </Sheet>
-          {open === "replace" && <ReplaceDialog request={request} handover={handover} onClose={close} />}
+          {open === "replace" && (
+            <ReplaceCodeDialog requestId={request.id} handover={handover} onClose={close} />
+          )}
         </>
       )}
     </Card>
@@ -193,6 +172,8 @@ export function HandoverCodes({ request }: { request: RequestDetail }): ReactEle
 }
 
 const styles = StyleSheet.create({
+  // On a small phone they go under the digits, and fill the line.
+  actions: { flexGrow: 1, flexBasis: 180, maxWidth: 300 },
   // A thumb-sized target that does not make its row any taller.
   more: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

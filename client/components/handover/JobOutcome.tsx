@@ -1,9 +1,8 @@
 import type { ReactElement } from "react";
-
 import { Button } from "@/components";
+import { joinParts } from "@/domain/format";
 import { timingWords } from "@/domain/outcome";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-
 import { useFormat } from "@/hooks/useFormat";
 import type { JobRun } from "@/hooks/useJobRun";
 import { callPhone } from "@/platform/other-apps";
@@ -21,14 +20,9 @@ export function JobOutcome({ job: { request, pending } }: { job: JobRun }): Reac
   if (status === "delivered") {
     if (pending.length > 0) return back;
     const timing = timingWords(request);
-    const earned = agreed_amount && `You earned ${format.money(agreed_amount, request.currency)}`;
+    const earned = agreed_amount !== null && `You earned ${format.money(agreed_amount, request.currency)}`;
     return (
-      <StepCard
-        icon="check"
-        tone="success"
-        title="Delivered"
-        hint={[timing, earned].filter(Boolean).join(" · ")}
-      >
+      <StepCard icon="check" tone="success" title="Delivered" hint={joinParts([timing, earned], "\n")}>
         {back}
       </StepCard>
     );
@@ -44,7 +38,7 @@ export function JobOutcome({ job: { request, pending } }: { job: JobRun }): Reac
       icon="x"
       tone="danger"
       title={cancelled ? "The sender cancelled" : "Problem reported"}
-      hint={hint.filter(Boolean).join("\n")}
+      hint={joinParts(hint, "\n")}
     >
       {mayHoldParcel && phone ? (
         <Button title="Call the sender" icon="phone" onPress={() => callPhone(phone)} />

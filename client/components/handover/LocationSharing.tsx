@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { LIMITS } from "@shared/rules/limits";
 import { Button, ConfirmDialog, Icon, Notice, Row, Text } from "@/components";
 import { useClock } from "@/hooks/useClock";
+import { useOnline } from "@/hooks/useOnline";
 import { locationSettings } from "@/platform/location";
 import { FEEDS_IN_BACKGROUND } from "@/platform/position-feed";
 import { askForLocation, checkLocation, useLocationAccess } from "@/stores/location-access";
@@ -48,6 +49,7 @@ export function LocationDenied({ consequence }: { consequence: string }): ReactE
 /** Whether the sender can see the parcel, while it is being carried. */
 export function SharingStatus(): ReactElement | null {
   const access = useLocationAccess();
+  const online = useOnline();
   const lastAt = usePingQueue(({ last }) => last?.recorded_at);
   // Fixes are stamped by the device's own clock.
   const stale = useClock(() => Date.now() - Date.parse(lastAt ?? "") > LIMITS.staleLocation);
@@ -65,9 +67,8 @@ export function SharingStatus(): ReactElement | null {
     );
   }
   const working = lastAt && !stale;
-  const sharing = FEEDS_IN_BACKGROUND
-    ? "Sharing your location"
-    : "Sharing your location. Keep this page open.";
+  const doing = online ? "Sharing your location" : "Saving your location until you have signal";
+  const sharing = FEEDS_IN_BACKGROUND ? doing : `${doing}. Keep this page open.`;
   return (
     <Row role="status">
       <Icon name="radio" size={16} color={working ? "accent" : "warning"} />

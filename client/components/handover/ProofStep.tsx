@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Button, Card, ErrorNotice, Row, Text } from "@/components";
+import { Button, ButtonRow, Card, ErrorNotice, Text } from "@/components";
 import { Photo } from "@/components/Photo";
 import type { JobRun } from "@/hooks/useJobRun";
 import { usePhotoPicker } from "@/hooks/usePhotoPicker";
@@ -13,10 +13,10 @@ function PhotoButtons({ job, again }: { job: JobRun; again?: boolean }): ReactEl
     <>
       <ErrorNotice error={error} />
       {again ? (
-        <Row wrap>
-          <Button title="Retake" variant="outline" small {...camera} />
-          <Button title="Choose another" variant="plain" small {...library} />
-        </Row>
+        <ButtonRow>
+          <Button title="Retake" variant="outline" small grow {...camera} />
+          <Button title="Choose another" variant="outline" small grow {...library} />
+        </ButtonRow>
       ) : (
         <>
           <Button title="Take proof photo" {...camera} />
@@ -47,7 +47,7 @@ export function ProofCard({ job, editable }: { job: JobRun; editable: boolean })
       <Text variant="label" role="heading">
         Proof photo
       </Text>
-      <Photo label="Proof photo" kept={proof?.photo} path={request.proof_photo_path} height={140} />
+      <Photo label="Proof photo" kept={proof?.photo} path={request.proof_photo_path} />
       {editable && <PhotoButtons job={job} again />}
     </Card>
   );

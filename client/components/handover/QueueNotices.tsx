@@ -8,7 +8,7 @@ import type { QueuedMove } from "@/domain/move-queue";
 import { EVENT_TITLES } from "@/domain/timeline";
 import { useClock } from "@/hooks/useClock";
 import type { JobRun } from "@/hooks/useJobRun";
-import { Countdown } from "./Countdown";
+import { LockCountdown } from "./LockCountdown";
 import { SavedCode } from "./SavedCode";
 
 function Refused({ job, move }: { job: JobRun; move: QueuedMove }): ReactElement | null {
@@ -60,7 +60,7 @@ function Waiting({ job, move }: { job: JobRun; move: QueuedMove }): ReactElement
     <>
       {locked && move.locked_until && (
         <Notice tone="warning" icon="lock" title={`The ${handover} code is locked.`}>
-          Yours is checked in <Countdown until={move.locked_until} tone="warning" />.
+          Yours is checked in <LockCountdown until={move.locked_until} tone="warning" />.
         </Notice>
       )}
       <SavedCode job={job} handover={handover} move={move} brief={handover === "pickup"} />

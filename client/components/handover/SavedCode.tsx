@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
-import { Button, Notice, Row, Sheet, Text } from "@/components";
+import { Button, ButtonRow, Notice, Sheet, Text } from "@/components";
 import { capitalize } from "@/domain/format";
 import { spelled } from "@/domain/handover";
 import type { QueuedMove } from "@/domain/move-queue";
@@ -45,12 +44,13 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
     </>
   );
   const actions = (
-    <Row wrap style={!brief && styles.centered}>
+    <ButtonRow>
       <Button
         title={brief ? "Change" : "Change code"}
         label={`Change the ${handover} code`}
         variant="outline"
         small
+        grow={!brief}
         onPress={() => setOpen("typing")}
       />
       <Button
@@ -59,9 +59,10 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
         icon="maximize"
         variant={brief ? "outline" : "primary"}
         small
+        grow={!brief}
         onPress={() => setOpen("scanning")}
       />
-    </Row>
+    </ButtonRow>
   );
   return (
     <>
@@ -95,5 +96,3 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ centered: { justifyContent: "center" } });

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-
 import type { RequestDetail } from "@shared/contract/views";
 import { pinOf, type End } from "@shared/rules/distance";
 import { isOverdue } from "@shared/rules/lifecycle";

@@ -91,7 +91,7 @@ export function PinPanel({ wizard, end, onEnd }: Props): ReactElement {
         onPin={place}
       />
       {pin && <PinAdvice pin={pin} onUndo={door ? putBack : undefined} />}
-      <Row>
+      <Row wrap>
         <Button
           title="My position"
           icon="crosshair"

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-
 import type { Party } from "@shared/contract/account";
 import { formatPhone } from "@shared/rules/phone";
 import { Avatar, Card, IconButton, Row, Stack, Text } from "@/components";

@@ -5,6 +5,7 @@ import { routeMetres } from "@shared/rules/distance";
 import { isOverdue, minutesLate } from "@shared/rules/lifecycle";
 import { Card, Divider, Icon, Pill, Row, Text, type IconName } from "@/components";
 import { spacing } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
 import { plural, unbroken } from "@/domain/format";
 import { STATUS_LOOK, type Look } from "@/domain/status";
 import { useClock } from "@/hooks/useClock";
@@ -25,6 +26,7 @@ interface Props {
 /** A request at a glance, in every list and on top of every detail. */
 export function RequestCard({ request, onPress, pill, children }: Props): ReactElement {
   const format = useFormat();
+  const large = useTheme().largeText;
   const status = useStatus(request);
   const full = "description" in request ? { ...request, status } : null;
   const bids = status === "open" ? full?.bid_count : 0;
@@ -33,16 +35,25 @@ export function RequestCard({ request, onPress, pill, children }: Props): ReactE
   const length = full
     ? ` · ${unbroken(format.distance(routeMetres(full)))}${approximate ? " (approximate)" : ""}`
     : "";
+  const title = (
+    <Text variant="strong" numberOfLines={2} style={styles.fill}>
+      {full?.description ?? "Bidding has closed"}
+    </Text>
+  );
+  const reference = (
+    <Text variant="mono" color="muted" style={styles.reference}>
+      {request.reference}
+    </Text>
+  );
 
   return (
     <Card onPress={onPress} testID="request-card">
-      <Row>
+      <Row between>
         <Pill label={request.size} />
-        <Text variant="strong" numberOfLines={2} style={styles.fill}>
-          {full?.description ?? "Bidding has closed"}
-        </Text>
+        {!large && title}
         <Pill {...look} />
       </Row>
+      {large && <Row>{title}</Row>}
       {full && (
         <Row between wrap gap="xs" style={styles.facts}>
           <TimeFact request={full} />
@@ -50,15 +61,14 @@ export function RequestCard({ request, onPress, pill, children }: Props): ReactE
         </Row>
       )}
       <Divider />
-      <Row>
+      <Row style={styles.fact}>
         <Icon name="map-pin" size={15} color="muted" />
         <Text variant="small" numberOfLines={3} style={styles.fill}>
           {`${request.pickup_area} → ${request.dropoff_area}${length}`}
         </Text>
-        <Text variant="mono" color="muted" style={styles.reference}>
-          {request.reference}
-        </Text>
+        {!large && reference}
       </Row>
+      {large && reference}
       {children}
     </Card>
   );
@@ -130,6 +140,6 @@ function Fact({ icon, label, value, warn }: FactProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   facts: { columnGap: spacing.md },
-  fact: { flexShrink: 1 },
+  fact: { flexShrink: 1, gap: spacing.xs + 2 },
   reference: { flexShrink: 0 },
 });

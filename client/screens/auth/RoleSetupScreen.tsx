@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { BackHandler } from "react-native";
 import { ROLES, type Role } from "@shared/rules/lifecycle";
-import { Button, ErrorNotice, Pill, Row, Text } from "@/components";
+import { Button, ButtonRow, ErrorNotice, Pill, Row, Text } from "@/components";
 import { AuthPage } from "@/components/account/AuthPage";
 import { ProfileFields } from "@/components/account/ProfileFields";
 import { RoleCard } from "@/components/account/RoleCard";
@@ -56,10 +56,10 @@ export function RoleSetupScreen(): ReactElement {
         </Row>
         <ProfileFields role={role} control={form.control} />
         <ErrorNotice error={form.formState.errors.root} />
-        <Row>
+        <ButtonRow>
           <Button title="Back" variant="outline" grow onPress={() => setRole(null)} />
           <Button title="Finish" grow loading={form.formState.isSubmitting} onPress={submit} />
-        </Row>
+        </ButtonRow>
       </AuthPage>
     </ThemeProvider>
   );

@@ -34,7 +34,7 @@ export function AccountScreen(): ReactElement {
     <Screen>
       <Stack gap="xl">
         <Card roomy>
-          <Row gap="lg">
+          <Row gap="lg" align="flex-start">
             <Avatar name={profile.business_name} size={56} />
             <Stack gap="xs" grow>
               <Text variant="figure">{profile.business_name}</Text>

@@ -13,7 +13,6 @@ import { Ratings } from "@/components/metrics/Ratings";
 import { RequestCard } from "@/components/request/RequestCard";
 import { RequestFacts } from "@/components/request/RequestFacts";
 import { Timeline } from "@/components/request/Timeline";
-
 import { pillOf, refusedMove, waitingSteps } from "@/domain/jobs";
 import { useAppNavigation, useParams } from "@/hooks/useAppNavigation";
 import { useJobRun } from "@/hooks/useJobRun";
@@ -58,7 +57,6 @@ function Run({ saved }: { saved: RequestDetail }): ReactElement {
       <Ratings request={request} />
       <ProofCard job={job} editable={active && !job.checking} />
       <RequestCard request={request} pill={pillOf(job)} />
-
       {active && <StopCard request={request} end={collecting ? "dropoff" : "pickup"} />}
       <Timeline requestId={request.id} waiting={waitingSteps(job.pending)} />
       <RequestFacts request={request} />

@@ -73,12 +73,7 @@ export function JobsScreen(): ReactElement {
           title="No jobs under way"
           hint="When a bid of yours is accepted, the job appears here. Finished jobs are under Metrics."
           action={
-            <Button
-              title="Find requests"
-              variant="outline"
-              small
-              onPress={() => navigation.navigate("Marketplace")}
-            />
+            <Button title="Open the Marketplace" small onPress={() => navigation.navigate("Marketplace")} />
           }
         />
       }

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { routes } from "@shared/contract";
 import type { OwnBid } from "@shared/contract/bids";
 import { Button, Card, EmptyState, List, Row, Stack, Text } from "@/components";
@@ -52,9 +53,9 @@ function Figures(): ReactElement {
   });
   return (
     <Card roomy label="Your bids in all">
-      <Row>
+      <Row wrap style={styles.figures}>
         {FIGURES.map(({ status, label }) => (
-          <Stack key={status} gap="none" align="center" grow>
+          <Stack key={status} gap="none" align="center">
             <Text variant="figure" color={status === "accepted" ? "accent" : "text"}>
               {data?.[status].toLocaleString() ?? "—"}
             </Text>
@@ -83,3 +84,7 @@ function BidCard({ bid, onPress }: { bid: OwnBid; onPress: () => void }): ReactE
     </RequestCard>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { justifyContent: "space-around" },
+});
