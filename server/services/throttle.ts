@@ -41,7 +41,7 @@ export function createThrottle(db: Db, factor: number): Throttle {
     strangers: counter("strangers"),
     entries: counter("entries"),
   };
-  const familiar = sharedCounter(engine, "familiar", 1, REMEMBER_SECONDS);
+  const familiar = sharedCounter(db, "familiar", 1, REMEMBER_SECONDS);
   return {
     async spend(rate, key) {
       await counters[rate].consume(key).catch((reason: unknown) => {

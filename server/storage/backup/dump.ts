@@ -1,6 +1,5 @@
 import { randomBytes } from "node:crypto";
 import { sql } from "drizzle-orm";
-import type pg from "pg";
 import type { Progress } from "../../progress";
 import type { Database, Db, Engine } from "../database";
 import { schemaVersion } from "../migrate";
@@ -16,6 +15,7 @@ interface Snapshot {
 /** Rows a batch: few where each may hold a photo. */
 const batchSize = ({ columns }: Table): number => (columns.some(({ type }) => type === "bytea") ? 8 : 500);
 
+/** Drizzle would parse the values. */
 const AS_SENT = { rowMode: "array", types: { getTypeParser: () => String } } as const;
 
 async function takeSnapshot(tx: Db, now: number, hold: "with hold" | "without hold"): Promise<Snapshot> {
@@ -46,13 +46,14 @@ async function write(
   path: string,
   progress: Progress,
 ): Promise<number> {
-  // Drizzle would parse the values.
-  const driver = (db as Db & { $client: pg.Pool }).$client;
   async function* batches(): AsyncGenerator<Batch> {
     let done = 0;
     for (const { name, table } of cursors) {
       for (;;) {
-        const { rows } = await driver.query({ text: `fetch ${batchSize(table)} from ${name}`, ...AS_SENT });
+        const { rows } = await db.$client.query({
+          text: `fetch ${batchSize(table)} from ${name}`,
+          ...AS_SENT,
+        });
         if (rows.length === 0) break;
         yield { table: table.name, rows };
         progress("Backing up", (done += rows.length), countRows(header));
