@@ -123,7 +123,12 @@ test("an account cannot be deleted during a job; afterwards the other party keep
   await expect(page.getByRole("alert")).toHaveText(/password/);
 
   const record = await open(vendor, `/vendor/history/${request.id}`);
-  await expect(record.getByText(/Deleted/).first()).toBeVisible();
+  await expect(
+    record
+      .getByText(/Deleted/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
   await expect(record.getByText("Aire Valley Vans")).toHaveCount(0);
 });
 
