@@ -4,6 +4,7 @@ import type { Metrics } from "@shared/contract/metrics";
 import { Card, Divider, Icon, Row, Stack, Text, Touchable } from "@/components";
 import { sizes } from "@/constants/theme";
 import { useProfile } from "@/contexts/SessionContext";
+import { useTheme } from "@/contexts/ThemeContext";
 import { changeWords, FIGURE_WORDS, NO_FIGURE, tilesOf, type Change, type Tile } from "@/domain/figures";
 import { capitalize } from "@/domain/format";
 import { rangeName } from "@/domain/period";
@@ -63,6 +64,7 @@ interface Props {
 }
 
 export function SummaryCard({ metrics, onOpen, style }: Props): ReactElement {
+  const { largeText } = useTheme();
   const tiles = tilesOf(metrics, useProfile().currency);
   const button = (tile: Tile): object => ({ "aria-label": spoken(tile), onPress: () => onOpen(tile) });
   const keyOf = ({ figure, currency }: Tile): string => `${figure} ${currency}`;
@@ -85,7 +87,7 @@ export function SummaryCard({ metrics, onOpen, style }: Props): ReactElement {
             <Touchable
               key={keyOf(tile)}
               {...button(tile)}
-              style={[styles.tile, tile.value.length > HALF_ROW_CHARACTERS && styles.wholeRow]}
+              style={[styles.tile, (largeText || tile.value.length > HALF_ROW_CHARACTERS) && styles.wholeRow]}
             >
               <Text variant="small" color="muted">
                 {FIGURE_WORDS[tile.figure].label}

@@ -1,12 +1,5 @@
 import { useId, useRef, useState, type ReactElement } from "react";
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import Svg, { ClipPath, Defs, G, Rect } from "react-native-svg";
 import type { WeekBar } from "@shared/contract/metrics";
 import { Card, Row, Text, Touchable } from "@/components";
@@ -77,13 +70,12 @@ interface Props {
 
 /** Where the weeks do not fit, it scrolls, starting at the newest. */
 export function WeeklyChart({ weeks, chosen, onChoose, style }: Props): ReactElement {
-  const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { colors, textScale } = useTheme();
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
-  const slot = Math.max(NARROWEST_SLOT[useWide() ? "wide" : "touch"] * fontScale, width / weeks.length);
+  const slot = Math.max(NARROWEST_SLOT[useWide() ? "wide" : "touch"] * textScale, width / weeks.length);
   const perJob = TALLEST / Math.max(1, ...weeks.map(({ jobs }) => jobs));
-  const separator = slot < DATE_WIDTH * fontScale ? "\n" : " ";
+  const separator = slot < DATE_WIDTH * textScale ? "\n" : " ";
 
   return (
     <Card roomy label="Jobs per week" style={style}>

@@ -9,7 +9,7 @@ import type { RequestForm } from "@/domain/request-form";
 import { SIZE_WORDS } from "@/domain/status";
 
 export function SizeField({ control }: { control: Control<RequestForm> }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, largeText } = useTheme();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -29,6 +29,7 @@ export function SizeField({ control }: { control: Control<RequestForm> }): React
               onPress={() => onChange(size)}
               style={[
                 styles.tile,
+                largeText && styles.wholeRow,
                 { backgroundColor: colors.card, borderColor: chosen ? colors.accent : colors.card },
               ]}
             >
@@ -54,5 +55,6 @@ export function SizeField({ control }: { control: Control<RequestForm> }): React
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, outlineWidth: 0, outlineStyle: "solid" },
   tile: { flexBasis: "40%", flexGrow: 1, padding: spacing.md, borderWidth: 2, borderRadius: radius.control },
+  wholeRow: { flexBasis: "100%" },
   letter: { flexShrink: 0 },
 });

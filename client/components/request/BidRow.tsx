@@ -4,6 +4,7 @@ import type { OfferedBid } from "@shared/contract/bids";
 import type { Bid } from "@shared/contract/views";
 import { Button, Card, Pill, Row, Stack, Text, Touchable } from "@/components";
 import { spacing } from "@/constants/theme";
+import { useTheme } from "@/contexts/ThemeContext";
 import type { Look } from "@/domain/status";
 import { useFormat } from "@/hooks/useFormat";
 import { useOnline } from "@/hooks/useOnline";
@@ -44,6 +45,7 @@ interface Props {
 export function BidRow({ bid, currency, marks, onOpen, onAccept }: Props): ReactElement {
   const format = useFormat();
   const online = useOnline();
+  const { largeText } = useTheme();
   const price = format.money(bid.amount, currency);
   const head = (
     <Row wrap>
@@ -57,8 +59,8 @@ export function BidRow({ bid, currency, marks, onOpen, onAccept }: Props): React
     <Card label={`Bid by ${bid.operator.business_name}`}>
       {onOpen ? <Touchable onPress={onOpen}>{head}</Touchable> : head}
       <BidNote bid={bid} />
-      <Row align="flex-end">
-        <Stack gap="xs" grow>
+      <Row align="flex-end" wrap={largeText}>
+        <Stack gap="xs" grow style={largeText && styles.wholeRow}>
           <BidTimes bid={bid} />
           {marks.length > 0 && (
             <Row gap="xs" wrap>
@@ -83,6 +85,7 @@ export function BidRow({ bid, currency, marks, onOpen, onAccept }: Props): React
 }
 
 const styles = StyleSheet.create({
+  wholeRow: { minWidth: "100%" },
   times: { columnGap: spacing.md },
   // Any narrower, and a long price goes under the name instead of squeezing it.
   bidder: { flexGrow: 1, flexBasis: 170 },
