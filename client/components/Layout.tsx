@@ -11,9 +11,11 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = "md", align, grow, style, ...rest }: StackProps): ReactElement {
+  const space = gap === "none" ? 0 : spacing[gap];
   return (
     <View
-      style={[{ gap: gap === "none" ? 0 : spacing[gap], alignItems: align }, grow && styles.grow, style]}
+      // One by one, since in a browser `gap` would overrule a `columnGap` in `style`.
+      style={[{ rowGap: space, columnGap: space, alignItems: align }, grow && styles.grow, style]}
       {...rest}
     />
   );

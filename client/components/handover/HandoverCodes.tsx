@@ -103,7 +103,7 @@ function CodeCard({ request, handover }: CodeProps): ReactElement | null {
           )}
         </Row>
       </Row>
-      <Row between wrap>
+      <Row between wrap style={styles.code}>
         <CodeDigits code={code} spent={!live} />
         {live && (
           <ButtonRow style={styles.actions}>
@@ -172,8 +172,9 @@ export function HandoverCodes({ request }: { request: RequestDetail }): ReactEle
 }
 
 const styles = StyleSheet.create({
+  code: { columnGap: spacing.xxl },
   // On a small phone they go under the digits, and fill the line.
-  actions: { flexGrow: 1, flexBasis: 180, maxWidth: 300 },
+  actions: { flexGrow: 1, flexBasis: 180, maxWidth: 260 },
   // A thumb-sized target that does not make its row any taller.
   more: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

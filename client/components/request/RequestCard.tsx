@@ -140,6 +140,6 @@ function Fact({ icon, label, value, warn }: FactProps): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   facts: { columnGap: spacing.md },
-  fact: { flexShrink: 1, gap: spacing.xs + 2 },
+  fact: { flexShrink: 1, columnGap: spacing.xs + 2 },
   reference: { flexShrink: 0 },
 });

@@ -85,9 +85,7 @@ function Detail({ request }: { request: RequestDetail }): ReactElement {
 
   return (
     <Screen footer={footer}>
-      <HeaderOptions
-        right={!ended && <IconButton icon="rotate-ccw" label="Post again" onPress={postAgain} />}
-      />
+      <HeaderOptions right={!ended && <IconButton icon="copy" label="Post again" onPress={postAgain} />} />
       <RequestCard request={request} />
       <StatusNotice request={request} />
       <Ratings request={request} />
