@@ -32,7 +32,7 @@ export function Text({
       numberOfLines={numberOfLines && Math.max(numberOfLines, Math.round(numberOfLines * scale))}
       style={[
         styles.text,
-        typography[variant],
+        variants[variant],
         enlarged(typography[variant], scale),
         { color: tone ? tones[tone].text : colors[color] },
         bold && styles.bold,
@@ -43,6 +43,8 @@ export function Text({
     />
   );
 }
+
+const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   // In a row, long text wraps instead of pushing its neighbours out.

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { create } from "zustand";
 import type { Profile } from "@shared/contract/account";
 import { forgetCacheFiles } from "@/platform/cache-files";
@@ -86,6 +87,8 @@ export async function saveProfile(profile: Profile): Promise<void> {
   // An answer can arrive after its account has signed out.
   const { token, profile: current } = useSessionStore.getState();
   if (!token || (current && current.id !== profile.id)) return;
+  // A new object would redraw every screen.
+  if (replaceEqualDeep(current, profile) === current) return;
   useSessionStore.setState({ profile });
   await saveAccount(profile);
 }
