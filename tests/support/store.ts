@@ -3,7 +3,7 @@ import { expect, inject, onTestFinished } from "vitest";
 import { databaseSource, readSettings } from "../../server/settings";
 import { createDatabase } from "./postgres";
 import { scratchFolder } from "./scratch";
-import { BUILT, spawnCourier } from "./server-process";
+import { spawnCourier } from "./server-process";
 
 type Engine = "embedded" | "postgres";
 
@@ -15,9 +15,9 @@ export async function newStore(engine: Engine = inject("postgresUrl") ? "postgre
       : { DATA_DIR: join(scratchFolder(), "data") };
   return {
     source: databaseSource(readSettings(settings)),
-    run: (...args: string[]) => spawnCourier(args, settings, BUILT).ended,
+    run: (...args: string[]) => spawnCourier(args, settings).ended,
     async serve() {
-      const server = spawnCourier(["serve"], settings, BUILT);
+      const server = spawnCourier(["serve"], settings);
       onTestFinished(async () => void (await server.stop("SIGKILL")));
       return { ...server, url: await server.listening() };
     },

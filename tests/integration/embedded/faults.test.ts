@@ -5,7 +5,7 @@ import { packagePath } from "../../../server/paths";
 import { openDatabase } from "../../../server/storage/open";
 import { killEmbedded, underLoad } from "../../support/faults/trials";
 import { scratchFolder } from "../../support/scratch";
-import { BUILT, spawnCourier } from "../../support/server-process";
+import { spawnCourier } from "../../support/server-process";
 import { refusal } from "../../support/store";
 
 const fullDiskIn = (folder: string) => ({
@@ -44,7 +44,7 @@ test("a full disk gives 503 and leaves nothing half-written, and the server goes
 test("on a full disk a first start says so, and a backup to another disk still works", async () => {
   const folder = scratchFolder();
   const settings = { ...fullDiskIn(folder), DATA_DIR: join(folder, "data") };
-  const courier = (...args: string[]) => spawnCourier(args, settings, BUILT);
+  const courier = (...args: string[]) => spawnCourier(args, settings);
   const full = join(folder, "growth");
   writeFileSync(full, "");
   expect(await courier("serve").ended).toEqual(refusal("No space left on device"));

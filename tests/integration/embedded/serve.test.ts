@@ -8,13 +8,12 @@ import { routes } from "@shared/contract";
 import { readSettings } from "../../../server/settings";
 import { freePort } from "../../support/free-port";
 import { scratchFolder } from "../../support/scratch";
-import { BUILT, spawnCourier } from "../../support/server-process";
+import { spawnCourier } from "../../support/server-process";
 import { openSocket } from "../../support/socket";
 import { newStore, refusal } from "../../support/store";
 import { worldAt } from "../../support/world";
 
-const courier = (args: string[], settings?: Record<string, string>) =>
-  spawnCourier(args, settings, BUILT).ended;
+const courier = (args: string[], settings?: Record<string, string>) => spawnCourier(args, settings).ended;
 
 test("--help explains every command and setting", async () => {
   const { code, stdout } = await courier(["--help"]);

@@ -3,13 +3,13 @@ import { createServer, request } from "node:http";
 import type { AddressInfo } from "node:net";
 import { pipeline } from "node:stream";
 import { setTimeout as pause } from "node:timers/promises";
-import { BUILT, spawnCourier } from "../server-process";
+import { spawnCourier } from "../server-process";
 
 export type Fleet = Awaited<ReturnType<typeof startFleet>>;
 
 /** Server processes behind a proxy that hands each call to the next one alive, and answers 502 for one that dies. */
 export async function startFleet(size: number, environment: Record<string, string>) {
-  const spawn = () => spawnCourier(["serve"], { LOG_LEVEL: "error", ...environment }, BUILT);
+  const spawn = () => spawnCourier(["serve"], { LOG_LEVEL: "error", ...environment });
   const servers = Array.from({ length: size }, spawn);
   const urls: (string | undefined)[] = await Promise.all(servers.map((server) => server.listening()));
   let turn = 0;

@@ -5,7 +5,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { createDice } from "../../../server/demo/dice";
 import type { DatabaseSource } from "../../../server/storage/open";
 import { startCluster } from "../postgres";
-import { BUILT, spawnCourier } from "../server-process";
+import { spawnCourier } from "../server-process";
 import { auditDatabase, auditFigures } from "./audit";
 import { startFleet, type Fleet } from "./fleet";
 import { startTraffic, type Traffic } from "./traffic";
@@ -50,7 +50,7 @@ export async function killEmbedded(directory: string, kills: number, seed: numbe
   const dice = createDice(seed * 7919);
   let duringFirstStart = 0;
   for (const stage of FIRST_START) {
-    const server = spawnCourier(["serve"], { DATA_DIR: directory }, BUILT);
+    const server = spawnCourier(["serve"], { DATA_DIR: directory });
     await until(
       `${stage} is made`,
       () => existsSync(join(directory, stage)) || server.child.exitCode !== null,

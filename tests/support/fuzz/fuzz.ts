@@ -10,7 +10,7 @@ import type { Route } from "@shared/contract/route";
 import { createDice, type Dice } from "../../../server/demo/dice";
 import { PATIENCE_MS } from "../faults/until";
 import { ALL_ROUTES, callFor } from "../scene";
-import { BUILT, spawnCourier } from "../server-process";
+import { spawnCourier } from "../server-process";
 import { openSocket } from "../socket";
 import { worldAt, type World } from "../world";
 import { oddCall, type RawCall } from "./odd-calls";
@@ -137,7 +137,7 @@ export async function fuzz(
   watch?: (left: number, breaches: object) => void,
 ) {
   const environment = { ...place, LOG_LEVEL: "error", NODE_OPTIONS: `--max-old-space-size=${HEAP_MB}` };
-  const server = spawnCourier(["serve"], environment, BUILT);
+  const server = spawnCourier(["serve"], environment);
   const run: Run = {
     world: worldAt(await server.listening()),
     files: await oddFiles(),
@@ -156,7 +156,7 @@ export async function fuzz(
     await Promise.all(
       Array.from({ length: LANES }, (_, lane) => runLane(run, createDice((seed * LANES + lane) * 7919))),
     );
-    const verify = await spawnCourier(["verify"], place, BUILT).ended;
+    const verify = await spawnCourier(["verify"], place).ended;
     if (verify.code !== 0) run.breaches.verify = verify.stdout + verify.stderr;
   } catch (error) {
     run.breaches["a sound call failed"] = String(error);
