@@ -1,5 +1,13 @@
 import type { DeliveryRequest } from "@shared/contract/views";
-import { hasEnded, isActive, statusAt, type Status } from "@shared/rules/lifecycle";
+import { ACTIVE_STATUSES, ENDED_STATUSES, statusAt, type Status } from "@shared/rules/lifecycle";
+
+export type Group = "open" | "active" | "ended";
+
+export const GROUPS: readonly { value: Group; label: string; statuses: readonly Status[] }[] = [
+  { value: "open", label: "Open", statuses: ["open"] },
+  { value: "active", label: "Under way", statuses: ACTIVE_STATUSES },
+  { value: "ended", label: "Ended", statuses: ENDED_STATUSES },
+];
 
 interface Heading {
   title: string;
@@ -20,13 +28,9 @@ export function groupRequests(
   counts?: { open: number; active: number },
 ): (Heading | DeliveryRequest)[] {
   const lapsed = requests.filter((request) => statusAt(request, now) !== request.status).length;
-  const group = (heading: Heading, holds: (status: Status) => boolean): (Heading | DeliveryRequest)[] => {
-    const members = requests.filter((request) => holds(statusAt(request, now)));
-    return members.length > 0 ? [heading, ...members] : [];
-  };
-  return [
-    ...group({ title: "Open", count: counts && counts.open - lapsed }, (status) => status === "open"),
-    ...group({ title: "Under way", count: counts?.active }, isActive),
-    ...group({ title: "Ended" }, hasEnded),
-  ];
+  const sizes = { open: counts && counts.open - lapsed, active: counts?.active, ended: undefined };
+  return GROUPS.flatMap(({ value, label, statuses }) => {
+    const members = requests.filter((request) => statuses.includes(statusAt(request, now)));
+    return members.length > 0 ? [{ title: label, count: sizes[value] }, ...members] : [];
+  });
 }

@@ -63,7 +63,7 @@ export function useFigureRows(
 }
 
 export function useExport(query: HistoryQuery): Download {
-  const name = exportName(periodOf(query, useToday()));
+  const name = exportName(periodOf(query, useToday()), query);
   return useDownload("The export failed", async () => {
     const file = await apiBytes(routes.exportHistory, { query: { ...query, decimal_mark: DECIMAL_MARK } });
     await offerCsv(name, file);

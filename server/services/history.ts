@@ -109,7 +109,7 @@ export async function exportHistory(
   const period = chosenPeriod(viewer, query, context.clock());
   const filter = await readyFilter(context, viewer, query);
   const rows = everyRow(context.database.db, viewer, boundsOf(period, viewer.time_zone), filter);
-  return { name: exportName(period), content: historyCsv(rows, viewer, query.decimal_mark) };
+  return { name: exportName(period, query), content: historyCsv(rows, viewer, query.decimal_mark) };
 }
 
 export async function listFigureRows(

@@ -133,6 +133,10 @@ export function weeksOf(period: DateRange): Week[] {
 }
 
 /** The name of a period's exported history, less its extension. */
-export function exportName({ from, to }: DateRange): string {
-  return `history-${from}-to-${to}`;
+/** A part of the history must not pass for the whole period's. */
+export function exportName(
+  { from, to }: DateRange,
+  filter: { status?: unknown; party_id?: string; q?: string | null },
+): string {
+  return `history-${from}-to-${to}${filter.status || filter.party_id || filter.q ? "-filtered" : ""}`;
 }

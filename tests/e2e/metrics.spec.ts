@@ -97,17 +97,26 @@ test("a bookkeeper closes last month against the history and the export", async 
     /Gift order£18.50.*On time/,
   ]);
 
-  const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Export CSV").click()]);
-  expect(download.suggestedFilename()).toBe("history-2031-03-01-to-2031-03-31.csv");
-  const lines: Record<string, string>[] = parse(await readFile(await download.path()), {
-    bom: true,
-    columns: true,
-  });
-  expect(lines.map((line) => line.Spend)).toEqual(["42.00", "", "18.50"]);
+  const exported = async (name: string) => {
+    const [download] = await Promise.all([page.waitForEvent("download"), button(page, name).click()]);
+    const lines: Record<string, string>[] = parse(await readFile(await download.path()), {
+      bom: true,
+      columns: true,
+    });
+    return [download.suggestedFilename(), ...lines.map((line) => line.Spend)];
+  };
+  const month = ["history-2031-03-01-to-2031-03-31.csv", "42.00", "", "18.50"];
+  expect(await exported("Export CSV")).toEqual(month);
 
   await button(page, "10–16 Mar 2031: 1 job delivered, 1 late").click();
   await expect(rows(page)).toHaveText([/Display stand/]);
   await screenshot(page, "metrics-week");
+  // The export above the figures stays the whole month's.
+  expect(await exported("Export CSV")).toEqual(month);
+  expect(await exported("Export these rows")).toEqual([
+    "history-2031-03-10-to-2031-03-16-filtered.csv",
+    "42.00",
+  ]);
   await button(page, /^Aire Valley Vans: 1 job, 100% on time/).click();
   await expect(rows(page)).toHaveText([/Gift order/]);
   await page.getByRole("searchbox").fill("pedal");

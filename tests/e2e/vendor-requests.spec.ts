@@ -2,7 +2,7 @@ import { routes } from "@shared/contract";
 import { HOUR, MINUTE, SECOND } from "@shared/rules/time";
 import { expect, expectAccessible, screenshot, test } from "./support";
 import { button, field } from "./support/onboarding";
-import { combobox, expectStep } from "./support/posting";
+import { combobox, expectStep, postRequest } from "./support/posting";
 
 test("Post again takes two taps, and a third only to replace a draft", async ({ server, open }) => {
   const vendor = await server.vendor();
@@ -104,7 +104,7 @@ test("the Requests list groups, updates live, pages and searches", async ({ serv
   const request = await server.post(vendor, { description: "Signed contract" });
   await expect(page.getByRole("heading", { name: "Open 1" })).toBeVisible();
   await server.bid(operator, request);
-  await expect(cards.filter({ hasText: "Signed contract" })).toContainText("1 bid");
+  await expect(cards.filter({ hasText: "Signed contract" })).toContainText(/1 bid.*Accept by/);
   await expect(page.getByRole("heading", { name: "Ended" })).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, "requests");
@@ -115,8 +115,13 @@ test("the Requests list groups, updates live, pages and searches", async ({ serv
     await expect(page.getByText("Old parcel 0", { exact: true })).toBeInViewport({ timeout: 500 });
   }).toPass();
 
+  await page.getByRole("radio", { name: "Under way" }).click();
+  await expect(cards).toHaveText([/Display stand/]);
+  await page.getByRole("radio", { name: "All" }).click();
   await page.getByRole("searchbox").fill("zoe mull");
   await expect(cards).toHaveText([/Display stand/]);
   await page.getByRole("searchbox").fill("nothing like it");
   await expect(page.getByText("No request matches")).toBeVisible();
+  // What was just posted is not hidden by the old search.
+  await postRequest(page, { description: "Fresh parcel" });
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import type { CodeState, RequestDetail } from "@shared/contract/views";
 import { HANDOVERS, isActive, type Handover } from "@shared/rules/lifecycle";
 import { LIMITS } from "@shared/rules/limits";
+import { formatPhone } from "@shared/rules/phone";
 import {
   Button,
   ButtonRow,
@@ -17,7 +18,7 @@ import {
   Text,
 } from "@/components";
 import { spacing } from "@/constants/theme";
-import { capitalize, isolated, plural } from "@/domain/format";
+import { capitalize, isolated, joinParts, plural, unbroken } from "@/domain/format";
 import { triesLeft } from "@/domain/handover";
 import { useClock } from "@/hooks/useClock";
 import { useFormat } from "@/hooks/useFormat";
@@ -74,6 +75,7 @@ function CodeCard({ request, handover }: CodeProps): ReactElement | null {
   const title = `${capitalize(handover)} code`;
   const live = !state.used_at && isActive(request.status);
   const message = `${isolated(request.vendor.business_name)}: the ${handover} code for parcel ${request.reference} is ${code}. ${ADVICE[handover].holder}\n${link}`;
+  const recipient = joinParts([request.recipient_name, unbroken(formatPhone(request.recipient_phone))], ", ");
   const close = (): void => setOpen(null);
   const copied = (): void => toast.show("Code and link copied", { body: "Paste them into a message." });
   const failed = (): void =>
@@ -122,8 +124,8 @@ function CodeCard({ request, handover }: CodeProps): ReactElement | null {
       </Row>
       {live && (
         <>
-          <Text variant="small" color="muted">
-            {ADVICE[handover].vendor}
+          <Text variant="small" color="muted" selectable>
+            {joinParts([ADVICE[handover].vendor, handover === "delivery" && recipient], "\n")}
           </Text>
           <WrongTries state={state} />
           <Sheet visible={open === "qr"} title={title} onClose={close}>

@@ -106,16 +106,18 @@ function DefaultTimes({ value, onChange }: ChoiceProps): ReactElement {
   const presets = presetsAt(now, useProfile().time_zone);
   return (
     <>
-      <Chips
-        label="Default times"
-        options={presets}
-        value={value.preset}
-        onChange={(preset) => {
-          // Soon is left to the server, so that it is counted anew each time the file is read.
-          const chosen = presets.find((option) => option.value === preset && preset !== "soon");
-          onChange({ preset, pickup_from: chosen ? iso(chosen.pickup) : "", deliver_by: "" });
-        }}
-      />
+      <Labelled label="Default times">
+        <Chips
+          label="Default times"
+          options={presets}
+          value={value.preset}
+          onChange={(preset) => {
+            // Soon is left to the server, so that it is counted anew each time the file is read.
+            const chosen = presets.find((option) => option.value === preset && preset !== "soon");
+            onChange({ preset, pickup_from: chosen ? iso(chosen.pickup) : "", deliver_by: "" });
+          }}
+        />
+      </Labelled>
       <DateTimeField
         label="Default pickup from"
         value={value.preset === "soon" ? iso(soon(now)) : value.pickup_from}

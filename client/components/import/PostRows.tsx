@@ -11,6 +11,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { useOnline } from "@/hooks/useOnline";
 import { useToast } from "@/hooks/useToast";
 import { useWrite } from "@/hooks/useWrite";
+import { showAllRequests } from "@/stores/request-filter";
 
 interface Props {
   requests: RequestFields[];
@@ -32,6 +33,7 @@ export function PostRows({ requests, faulty, busy, onPosted, onRefused }: Props)
     onSuccess: ({ items }) => {
       setAsking(false);
       toast.show(`${plural(items.length, "request")} posted`);
+      showAllRequests();
       onPosted();
     },
     onError: ({ fields }) => {

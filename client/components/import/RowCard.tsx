@@ -14,12 +14,10 @@ type Fact = [icon: IconName, text: string];
 /** The row as it would be posted, or as it is written while it cannot be. */
 function factsOf({ request, cells, centres }: ImportRow, zone: string, currency: string): Fact[] {
   const phone = request ? unbroken(formatPhone(request.recipient_phone)) : cells.recipient_phone;
-  const [from, to] = ENDS.map((end) =>
-    joinParts(
-      [(request ?? cells)[`${end}_address`], centres[end] && `(pin on the centre of ${centres[end]})`],
-      " ",
-    ),
-  );
+  const [from, to] = ENDS.map((end) => {
+    const address = (request ?? cells)[`${end}_address`];
+    return address && joinParts([address, centres[end] && `(centre of ${centres[end]})`], " ");
+  });
   const facts: Fact[] = [
     ["circle", from ?? ""],
     ["map-pin", joinParts([to, request && formatDistance(routeMetres(request))])],

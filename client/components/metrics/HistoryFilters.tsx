@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Partner, WeekBar } from "@shared/contract/metrics";
 import { ENDED_STATUSES, type Status } from "@shared/rules/lifecycle";
@@ -27,9 +27,11 @@ export function isFiltered({ search, status, week, partner }: Filters): boolean 
 interface Props {
   value: Filters;
   onChange: (filters: Filters) => void;
+  /** Goes beside the heading. */
+  children?: ReactNode;
 }
 
-export function HistoryFilters({ value, onChange }: Props): ReactElement {
+export function HistoryFilters({ value, onChange, children }: Props): ReactElement {
   const { width } = useWindowDimensions();
   const isVendor = useProfile().role === "vendor";
   // A request that expires never had an Operator.
@@ -55,6 +57,7 @@ export function HistoryFilters({ value, onChange }: Props): ReactElement {
         </Text>
         {value.week && removable(rangeName(value.week), { week: undefined })}
         {value.partner && removable(value.partner.business_name, { partner: undefined })}
+        {children}
       </Row>
       <Row wrap gap="md">
         <View style={styles.search}>

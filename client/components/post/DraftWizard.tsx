@@ -17,6 +17,7 @@ import { useWrite } from "@/hooks/useWrite";
 import { newKey } from "@/lib/api";
 import { serverNow } from "@/lib/clock";
 import { startDraft, useDraft } from "@/stores/draft";
+import { showAllRequests } from "@/stores/request-filter";
 import { EarlierRequests } from "./EarlierRequests";
 import { WizardScreen } from "./WizardScreen";
 
@@ -85,6 +86,7 @@ export function DraftWizard({ onRepeat }: { onRepeat: (request: DeliveryRequest)
     onSuccess: ({ id, reference }, { body }) => {
       if (isAwaited(body)) {
         startDraft();
+        showAllRequests();
         if (navigation.isFocused()) navigation.navigate("Requests");
       }
       toast.show(`Posted ${reference}`, {

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import type { OfferedBid } from "@shared/contract/bids";
 import type { Bid } from "@shared/contract/views";
 import { Button, Card, Pill, Row, Stack, Text, Touchable } from "@/components";
-import { spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
 import type { Look } from "@/domain/status";
 import { useFormat } from "@/hooks/useFormat";
@@ -13,7 +12,7 @@ import { PartyHeading } from "./PartyCard";
 function BidTimes({ bid }: { bid: Bid }): ReactElement {
   const { when } = useFormat();
   return (
-    <Row wrap gap="none" style={styles.times}>
+    <Row wrap style={styles.times}>
       <Text variant="small">{`Pickup ${when(bid.pickup_eta)}`}</Text>
       <Text variant="small">{`Delivery ${when(bid.delivery_eta)}`}</Text>
     </Row>
@@ -86,7 +85,7 @@ export function BidRow({ bid, currency, marks, onOpen, onAccept }: Props): React
 
 const styles = StyleSheet.create({
   wholeRow: { minWidth: "100%" },
-  times: { columnGap: spacing.md },
+  times: { rowGap: 0 },
   // Any narrower, and a long price goes under the name instead of squeezing it.
   bidder: { flexGrow: 1, flexBasis: 170 },
 });

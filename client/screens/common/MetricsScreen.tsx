@@ -56,7 +56,8 @@ export function MetricsScreen(): ReactElement {
   };
   const metrics = useMetrics(period);
   const history = useHistory(query);
-  const csv = useExport(query);
+  const csv = useExport(period);
+  const filteredCsv = useExport(query);
 
   const choosePeriod = (chosen: PeriodChoice): void => {
     navigation.setParams(periodToParams(chosen));
@@ -74,7 +75,7 @@ export function MetricsScreen(): ReactElement {
   const answered = [metrics, history].some((one) => one.data && !isStandingIn(one));
   const hasHistory =
     answered && (filtered || history.items.length > 0 || (metrics.data && !isQuiet(metrics.data)));
-  const cannotExport = !online || history.items.length === 0;
+  const cannotExport = !online || !(filtered || history.items.length > 0);
 
   const header = (
     <>
@@ -114,7 +115,21 @@ export function MetricsScreen(): ReactElement {
           </QueryView>
         )}
       </Stack>
-      {hasHistory && <HistoryFilters value={filters} onChange={setFilters} />}
+      {hasHistory && (
+        <HistoryFilters value={filters} onChange={setFilters}>
+          {filtered && history.items.length > 0 && (
+            <Button
+              title="Export these rows"
+              icon="download"
+              variant="plain"
+              small
+              loading={filteredCsv.isPending}
+              disabled={!online}
+              onPress={filteredCsv.start}
+            />
+          )}
+        </HistoryFilters>
+      )}
     </>
   );
 

@@ -106,6 +106,9 @@ function EditWizard({
           </Notice>
         )
       )}
+      {unsaved && edited && !obstacle && (
+        <Notice icon="edit-2">The changes that you had not saved are still here.</Notice>
+      )}
       <LeaveGuard when={edited && !saved} survivesReload />
     </WizardScreen>
   );

@@ -6,7 +6,7 @@ import { LIMITS } from "@shared/rules/limits";
 import { Card, Notice, QueryView, Row, Screen, Stack, Text } from "@/components";
 import { PinMap } from "@/components/map/PinMap";
 import { Ratings } from "@/components/metrics/Ratings";
-import { PartyCard } from "@/components/request/PartyCard";
+import { CourierCard } from "@/components/request/CourierCard";
 import { RequestCard } from "@/components/request/RequestCard";
 import { StatusNotice } from "@/components/request/StatusNotice";
 import { Timeline } from "@/components/request/Timeline";
@@ -27,8 +27,8 @@ export function TrackingScreen(): ReactElement {
             <StatusNotice request={request} />
             <Ratings request={request} />
             <Position request={request} />
+            <CourierCard request={request} />
             <Timeline requestId={id} />
-            {request.operator && <PartyCard party={request.operator} />}
           </Screen>
         )
       }

@@ -9,13 +9,12 @@ import { Countdown } from "@/components/award/Countdown";
 import { HandoverCodes } from "@/components/handover/HandoverCodes";
 import { BidList } from "@/components/request/BidList";
 import { Ratings } from "@/components/metrics/Ratings";
-import { PartyCard } from "@/components/request/PartyCard";
+import { CourierCard } from "@/components/request/CourierCard";
 import { RequestCard } from "@/components/request/RequestCard";
 import { RequestFacts } from "@/components/request/RequestFacts";
 import { StatusNotice } from "@/components/request/StatusNotice";
 import { Timeline } from "@/components/request/Timeline";
 import { useAppNavigation, useParams } from "@/hooks/useAppNavigation";
-import { useFormat, type Format } from "@/hooks/useFormat";
 import { useLiveRequest } from "@/hooks/useLiveRequest";
 import { useOnline } from "@/hooks/useOnline";
 import { useRequest, useStatus } from "@/hooks/useRequest";
@@ -30,18 +29,8 @@ export function VendorRequestScreen(): ReactElement {
   );
 }
 
-/** What the Operator has promised next. */
-function outlook({ status, arrived_at, awarded_bid }: RequestDetail, format: Format): string | undefined {
-  if (!awarded_bid || !isActive(status)) return undefined;
-  if (status !== "awarded") return `Delivery about ${format.when(awarded_bid.delivery_eta)}`;
-  return arrived_at
-    ? `At the pickup since ${format.when(arrived_at)}`
-    : `Pickup about ${format.when(awarded_bid.pickup_eta)}`;
-}
-
 function Detail({ request }: { request: RequestDetail }): ReactElement {
   const navigation = useAppNavigation();
-  const format = useFormat();
   const online = useOnline();
   const status = useStatus(request);
   const [chosen, setChosen] = useState<OfferedBid | null>(null);
@@ -103,7 +92,7 @@ function Detail({ request }: { request: RequestDetail }): ReactElement {
           onAccept={setChosen}
         />
       )}
-      {request.operator && <PartyCard party={request.operator} hint={outlook(request, format)} />}
+      <CourierCard request={request} />
       {isActive(status) && <HandoverCodes request={request} />}
       {open && <RequestFacts request={request} />}
       <Timeline requestId={id} />
