@@ -71,6 +71,13 @@ function refuse(peer: Peer, { body: { code, message } }: Refusal, request_id?: s
   if (code === "unauthenticated") peer.socket.close(SOCKET_UNAUTHENTICATED);
 }
 
+function check(peer: Peer): void {
+  if (peer.answered) peer.socket.ping();
+  else peer.socket.terminate();
+  peer.answered = false;
+  peer.messages = 0;
+}
+
 function parse(data: RawData): ClientMessage {
   try {
     return ClientMessage.parse(JSON.parse(String(data)));
@@ -142,6 +149,8 @@ export function startHub(server: Server, gate: Gate): Hub {
   function accept(socket: WebSocket): void {
     const peer: Peer = { socket, watching: new Set(), answered: true, messages: 0 };
     const patience = setTimeout(() => peer.identity ?? socket.close(CLOSE.reconnect), AUTH_WITHIN_MS);
+    // A timer each: checking 10,000 sockets at once would hold up every message for a third of a second.
+    const checks = setInterval(check, CHECK_MS, peer);
     let inOrder = Promise.resolve();
     peers.add(peer);
     socket.on("error", () => socket.terminate());
@@ -152,6 +161,7 @@ export function startHub(server: Server, gate: Gate): Hub {
     });
     socket.on("close", () => {
       clearTimeout(patience);
+      clearInterval(checks);
       peers.delete(peer);
       for (const requestId of peer.watching) unwatch(peer, requestId);
       if (!peer.identity) return;
@@ -182,22 +192,12 @@ export function startHub(server: Server, gate: Gate): Hub {
     }
   }
 
-  const check = setInterval(() => {
-    for (const peer of peers) {
-      if (peer.answered) peer.socket.ping();
-      else peer.socket.terminate();
-      peer.answered = false;
-      peer.messages = 0;
-    }
-  }, CHECK_MS);
-
   server.on("upgrade", (request, stream, head) => sockets.handleUpgrade(request, stream, head, accept));
 
   return {
     deliver: (notices) => notices.forEach(deliverOne),
     resync: () => peers.forEach(({ socket }) => socket.close(CLOSE.reconnect)),
     close() {
-      clearInterval(check);
       sockets.close();
       for (const { socket } of peers) {
         socket.close(CLOSE.goingAway);

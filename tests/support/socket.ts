@@ -1,10 +1,10 @@
 import { once } from "node:events";
-import { WebSocket } from "ws";
+import { WebSocket, type ClientOptions } from "ws";
 import { SOCKET_PATH, type ServerMessage } from "@shared/contract/socket";
 
 /** A socket that keeps all it hears. With a token it signs in first. */
-export async function openSocket(url: string, token?: string) {
-  const socket = new WebSocket(url.replace("http", "ws") + SOCKET_PATH);
+export async function openSocket(url: string, token?: string, options?: ClientOptions) {
+  const socket = new WebSocket(url.replace("http", "ws") + SOCKET_PATH, options);
   const heard: ServerMessage[] = [];
   const taken = new Set<ServerMessage>();
   socket.on("message", (data) => heard.push(JSON.parse(String(data))));

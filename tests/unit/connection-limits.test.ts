@@ -78,3 +78,20 @@ test("a socket may fall 1 MB behind, and is cut off past that", async () => {
   await behind.drain();
   expect(behind.heard.filter(({ type }) => type === "status")).toHaveLength(1000);
 });
+
+test("each socket is checked every 30 seconds from its own start, and cut off if it does not answer", async () => {
+  const { url } = await openHub();
+  const live = await openSocket(url, "ada");
+  vi.advanceTimersByTime(5 * SECOND);
+  const dead = await openSocket(url, "bob", { autoPong: false });
+
+  vi.advanceTimersByTime(30 * SECOND);
+  // The first round trip brings the check, and the second follows its answer.
+  for (const socket of [live, live, dead]) await socket.drain();
+  vi.advanceTimersByTime(30 * SECOND - 1);
+  expect(await dead.drain()).toEqual({ type: "heartbeat" });
+
+  vi.advanceTimersByTime(1);
+  expect(await dead.closed).toBe(CUT_OFF);
+  expect(await live.drain()).toEqual({ type: "heartbeat" });
+});
