@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { CODE_PAGE_NAMES } from "../rules/code-pages";
 import { CELL_LENGTH, DATE_ORDERS, IMPORT_FIELDS } from "../rules/import";
 import { LIMITS } from "../rules/limits";
 import { requestFields } from "../rules/request";
@@ -17,6 +18,8 @@ const ImportOptions = z.object({
   /** By column, counted from 0. Null leaves a column out. */
   columns: z.record(position, field.nullable()).optional(),
   date_order: z.enum(DATE_ORDERS).optional(),
+  /** For a text file that is not Unicode. By default, that of the profile's country. */
+  code_page: z.enum(CODE_PAGE_NAMES).optional(),
   /** For rows that leave these out. */
   defaults: Cells.optional(),
   /** By line: text that replaces the file's. */
@@ -61,8 +64,8 @@ export type ImportColumn = z.output<typeof ImportColumn>;
 const ImportPreview = z.object({
   rows: z.array(ImportRow),
   notes: z.array(z.string()),
-  /** The file is in a code page that it does not name, and a note asks for its letters to be checked. */
-  letters_guessed: z.boolean(),
+  /** The code page that was taken, if the file is not Unicode and its letters could be read another way. */
+  code_page: z.enum(CODE_PAGE_NAMES).nullable(),
   columns: z.array(ImportColumn),
   /** The order that was taken, if the file's dates could be read either way. */
   date_order: z.enum(DATE_ORDERS).nullable(),

@@ -22,7 +22,7 @@ test("Acceptance check 5: Accept a bid", async ({ server, open }) => {
   const loser = await open(fastest.operator, `/operator/requests/${request.id}`);
 
   await expect(page.getByRole("group", { name: /^Bid by/ })).toHaveText([
-    /Aire Valley Vans.*4\.0 · 1 job · Van.*£18\.50.*Pickup .* delivery .*I pass your door at two.*Lowest/,
+    /Aire Valley Vans.*4\.0 · 1 job · Van.*£18\.50.*I pass your door at two.*Pickup .*Delivery .*Lowest/,
     /Pedal Post.*New · Bike.*£21\.00.*Fastest/,
     /Northline.*£27\.00.*Over budget.*After your deadline/,
   ]);

@@ -1,11 +1,12 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
+import iconv from "iconv-lite";
 import { routes } from "@shared/contract";
 import { csvOf, LINE } from "../support/spreadsheets";
 import { expect, expectAccessible, screenshot, test } from "./support";
 import { button, field } from "./support/onboarding";
 
-async function chooseFile(page: Page, content: string) {
+async function chooseFile(page: Page, content: string | Buffer) {
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Choose a file").click();
   await (await chooser).setFiles({ name: "july.csv", mimeType: "text/csv", buffer: Buffer.from(content) });
@@ -123,13 +124,20 @@ test("a row that goes stale before it is posted stops them all, and is shown", a
   expect((await vendor.ok(routes.listRequests)).items).toEqual([]);
 });
 
-test("a post whose answer is lost can be tried again, and posts once", async ({ server, open }) => {
+test("a file in a chosen alphabet posts once, though the first answer is lost", async ({ server, open }) => {
   const vendor = await server.vendor();
   const page = await open(vendor, "/vendor/import", {
     serviceWorkers: "block",
     tolerate: /ERR_FAILED|Service Worker/,
   });
-  await chooseFile(page, csvOf([LINE]));
+  const polish = { ...LINE, description: "Książki", recipient_name: "Paweł Woźniak" };
+  await chooseFile(page, iconv.encode(csvOf([polish]), "windows-1250"));
+  await expect(page.getByText("The file is not saved as UTF-8")).toBeVisible();
+  await page.getByRole("button", { name: /^Alphabet/ }).click();
+  await screenshot(page, "import-alphabet");
+  await page.getByRole("radio", { name: "Central European" }).click();
+  await expect(line(page, 2)).toContainText("Paweł Woźniak");
+
   await page.route("**/requests/batch", async (route) => {
     await route.fetch();
     await route.abort();

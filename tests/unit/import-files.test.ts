@@ -2,6 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import iconv from "iconv-lite";
 import { describe, expect, it } from "vitest";
 import type { ImportOptions } from "@shared/contract/imports";
+import { codePageIn } from "@shared/rules/code-pages";
 import { loadGeocoder } from "../../server/integrations/geocoder";
 import { readDelimited } from "../../server/integrations/spreadsheet/delimited";
 import { readWorkbook } from "../../server/integrations/spreadsheet/workbook";
@@ -34,7 +35,7 @@ async function preview(file: string | Uint8Array, options: ImportOptions = {}, v
   const bytes = Buffer.from(file);
   const sheets = bytes.toString("latin1").startsWith("PK")
     ? await readWorkbook(bytes)
-    : [readDelimited({ bytes, country: vendor.country })];
+    : [readDelimited({ bytes, codePage: options.code_page ?? codePageIn(vendor.country) })];
   return previewSheets(sheets, options, { geocoder, vendor, now });
 }
 const requestsIn = async (...call: Parameters<typeof preview>) =>
@@ -108,6 +109,7 @@ describe("the same two requests, saved as", () => {
 it.each([
   ["GB", "windows-1252", "Café Noël"],
   ["GB", "windows-1252", "Bob’s £5 shop"],
+  ["DE", "windows-1252", "Osnabrück"],
   ["ES", "windows-1252", "Muñoz €"],
   ["PL", "windows-1250", "Paweł Woźniak"],
   ["RU", "windows-1251", "Иван Петров"],
@@ -125,33 +127,42 @@ it.each([
   ["JP", "utf-8", "Zoë 山田"],
   ["GB", "utf-16le", "Zoë 山田"],
 ])("reads what Excel in %s saves as %s: %s", (country, encoding, name) => {
-  const bytes = iconv.encode(csvOf([{ ...PLAIN_LINE, recipient_name: name }]), encoding);
-  expect(readDelimited({ bytes, country }).rows[1]?.cells).toContain(name);
+  const bytes = iconv.encode(`name,size\n${name},M\n`, encoding);
+  expect(readDelimited({ bytes, codePage: codePageIn(country) }).rows[1]?.cells).toEqual([name, "M"]);
 });
 
-describe("a file in another country's code page", () => {
+describe("a file that is not Unicode", () => {
   it.each([
-    ["windows-1251", "Иван Петров", "Две коробки книг и журналов"],
-    ["shift_jis", "山田太郎", "本と雑誌が入った箱です。割れものに注意してください"],
-  ])("is read if its script shows it: %s", async (encoding, recipient_name, description) => {
-    const file = iconv.encode(csvOf([{ ...LINE, recipient_name, description }]), encoding);
-    expect(await requestsIn(file)).toEqual([{ ...REQUEST, recipient_name, description }]);
-  });
+    ["windows-1250", "Paweł Woźniak"],
+    ["windows-1251", "Иван Петров"],
+    ["cp932", "山田太郎"],
+  ] as const)(
+    "in %s names the cause, and is right once that is chosen",
+    async (code_page, recipient_name) => {
+      const file = iconv.encode(csvOf([PLAIN_LINE, { ...PLAIN_LINE, recipient_name }]), code_page);
+      expect(await preview(file)).toMatchObject({
+        code_page: "windows-1252",
+        notes: [
+          expect.stringMatching(/not saved as UTF-8.* Western: “.+” on line 3.*choose another alphabet/),
+        ],
+      });
+      expect((await requestsIn(file, { code_page }))[1]).toEqual({
+        ...REQUEST,
+        description: "Keys",
+        recipient_name,
+      });
+    },
+  );
 
-  it("otherwise has the cause named, with a line to check and the remedy", async () => {
-    const file = csvOf([PLAIN_LINE, { ...PLAIN_LINE, recipient_name: "Paweł Nowak" }]);
-    expect(await preview(iconv.encode(file, "windows-1250"))).toMatchObject({
-      letters_guessed: true,
-      notes: [expect.stringMatching(/not saved as UTF-8.* “Pawe³ Nowak” on line 3.*CSV UTF-8/)],
-    });
-    for (const sure of [file, iconv.encode(csvOf([{ ...PLAIN_LINE, budget: "£25" }]), "windows-1252")])
-      expect(await preview(sure)).toMatchObject({ letters_guessed: false, notes: [] });
+  it("raises no doubt when its names, addresses and descriptions are in plain letters", async () => {
+    const file = iconv.encode(csvOf([{ ...PLAIN_LINE, budget: "£25" }]), "windows-1252");
+    for (const sure of [file, CSV]) expect(await preview(sure)).toMatchObject({ code_page: null, notes: [] });
   });
 });
 
 it.each(["utf-8", "windows-1252"])("reads %s whose only accent is on the last line", (encoding) => {
   const bytes = iconv.encode(`${`${"x".repeat(200)},M\n`.repeat(2000)}Zoë,M`, encoding);
-  expect(readDelimited({ bytes, country: "GB" }).rows.at(-1)?.cells).toEqual(["Zoë", "M"]);
+  expect(readDelimited({ bytes, codePage: "windows-1252" }).rows.at(-1)?.cells).toEqual(["Zoë", "M"]);
 });
 
 describe("columns", () => {

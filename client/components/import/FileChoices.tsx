@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from "react";
 import type { ImportOptions, ImportPreview } from "@shared/contract/imports";
-import { Chips, MenuRow, Notice } from "@/components";
+import { CODE_PAGE_NAMES, CODE_PAGES } from "@shared/rules/code-pages";
+import { Chips, MenuRow, Notice, Sheet } from "@/components";
 import { ColumnsSheet } from "./ColumnsSheet";
 
 const ORDERS = [
   { value: "day_first", label: "Day first" },
   { value: "month_first", label: "Month first" },
 ] as const;
+
+const ALPHABETS = CODE_PAGE_NAMES.map((value) => ({ value, label: CODE_PAGES[value].label }));
 
 interface Props {
   preview: ImportPreview;
@@ -15,15 +18,16 @@ interface Props {
 
 /** How the file was read, and each way to have it read otherwise. */
 export function FileChoices({ preview, onChoose }: Props): ReactElement {
-  const { notes, date_order, sheet, sheets, columns } = preview;
+  const { notes, date_order, code_page, sheet, sheets, columns } = preview;
   const [mapping, setMapping] = useState(false);
+  const [choosingAlphabet, setChoosingAlphabet] = useState(false);
   const filled = columns.filter(({ heading, sample }) => heading || sample);
   const used = filled.filter(({ field }) => field).length;
 
   return (
     <>
       {notes.length > 0 && (
-        <Notice tone={date_order || preview.letters_guessed ? "warning" : "info"}>{notes.join("\n")}</Notice>
+        <Notice tone={date_order || code_page ? "warning" : "info"}>{notes.join("\n")}</Notice>
       )}
       {date_order && (
         <Chips
@@ -42,6 +46,30 @@ export function FileChoices({ preview, onChoose }: Props): ReactElement {
           onChange={(name) => name !== sheet && onChoose({ sheet: name })}
         />
       )}
+      {code_page && (
+        <MenuRow
+          icon="globe"
+          title="Alphabet"
+          hint={CODE_PAGES[code_page].label}
+          onPress={() => setChoosingAlphabet(true)}
+        />
+      )}
+      <Sheet
+        visible={choosingAlphabet}
+        title="The file's alphabet"
+        onClose={() => setChoosingAlphabet(false)}
+      >
+        <Chips
+          label="Alphabet"
+          compact
+          options={ALPHABETS}
+          value={code_page}
+          onChange={(chosen) => {
+            onChoose({ code_page: chosen });
+            setChoosingAlphabet(false);
+          }}
+        />
+      </Sheet>
       <MenuRow
         icon="columns"
         title="Match columns"

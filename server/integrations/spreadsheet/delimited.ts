@@ -1,11 +1,11 @@
 import { CsvError, parse, type Options } from "csv-parse/sync";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
-import { encodingsIn } from "./encodings";
 import { MOST_ROWS, sheetRow, UnreadableFile, type Sheet, type SheetRow, type Upload } from "./sheet";
 
 /** Where two fit equally, the one less likely to be part of the text wins. */
 const SEPARATORS = ["\t", ";", "|", ","];
+const UNICODE = ["utf-8", "utf-8-sig", "utf-16", "utf-16-le", "utf-16-be"];
 const SAMPLE_ROWS = 40;
 /** Rows of bare separators count too: a spreadsheet writes one for every row that was ever formatted. */
 const MOST_RECORDS = 70_000;
@@ -30,9 +30,10 @@ function agreement(text: string, delimiter: string): number {
 }
 
 /** CSV, TSV, or rows pasted from a spreadsheet. */
-export function readDelimited({ bytes, country }: Upload): Sheet {
+export function readDelimited({ bytes, codePage }: Upload): Sheet {
   const { encoding } = chardet.detect(bytes, {
-    includeEncodings: encodingsIn(country),
+    // A list of addresses has too few accents to choose a code page by: offered two, it turns Muñoz into Muńoz.
+    includeEncodings: [...UNICODE, codePage],
     maxBytes: bytes.length + 1,
   });
   const text = iconv.decode(bytes, encoding?.replace(/-sig$/i, "") ?? "utf-8");
@@ -60,5 +61,5 @@ export function readDelimited({ bytes, country }: Upload): Sheet {
       `A quotation mark on line ${line + 1} is never closed. Remove it, or save the file again from a spreadsheet.`,
     );
   }
-  return { name: "", rows, isCut: false, isInCodePage: !/^utf/i.test(encoding ?? "utf-8") };
+  return { name: "", rows, isCut: false, codePage: /^utf/i.test(encoding ?? "utf-8") ? undefined : codePage };
 }

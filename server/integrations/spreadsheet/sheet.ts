@@ -1,11 +1,12 @@
 import { stripVTControlCharacters } from "node:util";
+import type { CodePage } from "@shared/rules/code-pages";
 import { CELL_LENGTH, IMPORT_COLUMNS } from "@shared/rules/import";
 import { LIMITS } from "@shared/rules/limits";
 
 export interface Upload {
   bytes: Uint8Array;
-  /** Where it was saved (ISO alpha-2), which narrows down a text file's encoding. */
-  country: string;
+  /** What a text file is taken to be in, unless it is Unicode. */
+  codePage: CodePage;
 }
 
 /** A workbook's numbers stay numbers, since no decimal mark applies to them. Its dates become ISO text. */
@@ -23,8 +24,8 @@ export interface Sheet {
   rows: SheetRow[];
   /** It went on past the rows given. */
   isCut: boolean;
-  /** Its text was not saved as Unicode. */
-  isInCodePage?: boolean;
+  /** What its text was read as, if that was not Unicode. */
+  codePage?: CodePage;
 }
 
 /** Why a file cannot be read, in words for the Vendor. */

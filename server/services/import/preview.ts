@@ -1,4 +1,5 @@
 import type { ImportOptions, ImportPreview } from "@shared/contract/imports";
+import { codePageIn } from "@shared/rules/code-pages";
 import { iso } from "@shared/rules/time";
 import { readSpreadsheet } from "../../integrations/spreadsheet";
 import { UnreadableFile } from "../../integrations/spreadsheet/sheet";
@@ -20,7 +21,10 @@ export async function previewImport(
   file: Uint8Array,
   options: ImportOptions = {},
 ): Promise<ImportPreview> {
-  const preview = await readSpreadsheet({ bytes: file, country: vendor.country })
+  const preview = await readSpreadsheet({
+    bytes: file,
+    codePage: options.code_page ?? codePageIn(vendor.country),
+  })
     .then((sheets) => previewSheets(sheets, options, { geocoder, vendor, now: clock() }))
     .catch(refuse);
   const phones = new Set(preview.rows.flatMap(({ request }) => request?.recipient_phone ?? []));

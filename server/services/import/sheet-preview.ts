@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { ImportOptions, ImportPreview, ImportRow } from "@shared/contract/imports";
+import { CODE_PAGES, type CodePage } from "@shared/rules/code-pages";
 import type { DateOrder, ImportField } from "@shared/rules/import";
 import { LIMITS } from "@shared/rules/limits";
 import type { DecimalMark } from "@shared/rules/numbers";
@@ -40,14 +41,14 @@ function cellsOf({ rows }: Table, fields: readonly ImportField[]): Cell[] {
 }
 
 /** A code page is not named in the file, so only the Vendor can tell whether its letters came out right. */
-function doubtfulLetters({ rows }: Table): string | undefined {
+function doubtfulLetters({ rows }: Table, codePage: CodePage): string | undefined {
   const samples = rows.flatMap(({ line, values }) => {
     const texts = [values.recipient_name, values.dropoff_address, values.pickup_address, values.description];
     const text = texts.find((cell = "") => /\P{ASCII}/u.test(String(cell)));
     return text ? `${quoted(text)} on line ${line}` : [];
   });
   if (samples.length === 0) return undefined;
-  return `The file is not saved as UTF-8, so its letters had to be guessed: ${samples.slice(0, LETTER_SAMPLES).join(", ")}. If any is wrong, save the file as “CSV UTF-8” or .xlsx and choose it again.`;
+  return `The file is not saved as UTF-8, so its alphabet was taken to be ${CODE_PAGES[codePage].label}: ${samples.slice(0, LETTER_SAMPLES).join(", ")}. If any is wrong, choose another alphabet, or save the file as “CSV UTF-8”.`;
 }
 
 /** What a file's sheets come to as requests. Throws UnreadableFile if they hold no rows, or too many. */
@@ -93,7 +94,7 @@ export async function previewSheets(
 
   const notes = [...table.notes];
   if (sheets.length > 1) notes.unshift(`Only the sheet “${sheet.name}” was read.`);
-  const doubt = sheet.isInCodePage ? doubtfulLetters(table) : undefined;
+  const doubt = sheet.codePage && doubtfulLetters(table, sheet.codePage);
   if (doubt) notes.unshift(doubt);
   if (dates.isOpen) {
     const taken = dateOrder === "day_first" ? "day first: 03/04 is 3 April" : "month first: 03/04 is March 4";
@@ -102,7 +103,7 @@ export async function previewSheets(
   return {
     rows,
     notes,
-    letters_guessed: doubt !== undefined,
+    code_page: (doubt && sheet.codePage) || null,
     columns: table.columns,
     date_order: dates.isOpen ? dateOrder : null,
     sheet: sheet.name,
