@@ -6,7 +6,7 @@ import { csvOf, LINE } from "../support/spreadsheets";
 import { expect, expectAccessible, screenshot, test } from "./support";
 import { button, field } from "./support/onboarding";
 
-async function chooseFile(page: Page, content: string | Buffer) {
+async function chooseFile(page: Page, content: string | Uint8Array) {
   const chooser = page.waitForEvent("filechooser");
   await button(page, "Choose a file").click();
   await (await chooser).setFiles({ name: "july.csv", mimeType: "text/csv", buffer: Buffer.from(content) });

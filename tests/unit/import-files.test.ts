@@ -2,7 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import iconv from "iconv-lite";
 import { describe, expect, it } from "vitest";
 import type { ImportOptions } from "@shared/contract/imports";
-import { codePageIn } from "@shared/rules/code-pages";
+import { CODE_PAGE_NAMES, codePageIn } from "@shared/rules/code-pages";
 import { loadGeocoder } from "../../server/integrations/geocoder";
 import { readDelimited } from "../../server/integrations/spreadsheet/delimited";
 import { readWorkbook } from "../../server/integrations/spreadsheet/workbook";
@@ -153,6 +153,12 @@ describe("a file that is not Unicode", () => {
       });
     },
   );
+
+  it("keeps the choice open whichever wrong alphabet is tried", async () => {
+    const file = iconv.encode(csvOf([{ ...PLAIN_LINE, recipient_name: "Łukasz Książę" }]), "windows-1250");
+    for (const code_page of CODE_PAGE_NAMES)
+      expect((await preview(file, { code_page })).code_page).toBe(code_page);
+  });
 
   it("raises no doubt when its names, addresses and descriptions are in plain letters", async () => {
     const file = iconv.encode(csvOf([{ ...PLAIN_LINE, budget: "£25" }]), "windows-1252");

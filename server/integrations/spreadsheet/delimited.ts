@@ -34,9 +34,10 @@ export function readDelimited({ bytes, codePage }: Upload): Sheet {
   const { encoding } = chardet.detect(bytes, {
     // A list of addresses has too few accents to choose a code page by: offered two, it turns Muñoz into Muńoz.
     includeEncodings: [...UNICODE, codePage],
+    noMatchEncoding: codePage,
     maxBytes: bytes.length + 1,
   });
-  const text = iconv.decode(bytes, encoding?.replace(/-sig$/i, "") ?? "utf-8");
+  const text = iconv.decode(bytes, encoding?.replace(/-sig$/i, "") ?? codePage);
   const scores = SEPARATORS.map((separator) => agreement(text, separator));
   const delimiter = SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ",";
 
@@ -61,5 +62,10 @@ export function readDelimited({ bytes, codePage }: Upload): Sheet {
       `A quotation mark on line ${line + 1} is never closed. Remove it, or save the file again from a spreadsheet.`,
     );
   }
-  return { name: "", rows, isCut: false, codePage: /^utf/i.test(encoding ?? "utf-8") ? undefined : codePage };
+  return {
+    name: "",
+    rows,
+    isCut: false,
+    codePage: /^utf/i.test(encoding ?? codePage) ? undefined : codePage,
+  };
 }
