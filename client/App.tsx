@@ -16,9 +16,8 @@ function ThemedApp(): ReactElement {
   const { profile } = useSession();
   return (
     <ThemeProvider role={profile?.role ?? "vendor"}>
-      <ToastHost>
-        <RootNavigator />
-      </ToastHost>
+      <RootNavigator />
+      <ToastHost />
     </ThemeProvider>
   );
 }

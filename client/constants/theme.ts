@@ -121,6 +121,9 @@ export interface Theme {
 
 export type ColorName = keyof Theme["colors"];
 
+/** One by one, since in a browser `borderWidth` would overrule a side that is set later. */
+const EDGES = { borderTopWidth: 1, borderRightWidth: 1, borderBottomWidth: 1, borderLeftWidth: 1 };
+
 export function buildTheme(isDark: boolean, role: Accent, textScale: number): Theme {
   const { colors, accents, tones } = isDark ? dark : light;
   const { accent, tint } = accents[role];
@@ -133,7 +136,7 @@ export function buildTheme(isDark: boolean, role: Accent, textScale: number): Th
     floating: {
       backgroundColor: colors.page,
       ...(isDark
-        ? { borderWidth: 1, borderColor: colors.border }
+        ? { ...EDGES, borderColor: colors.border }
         : { boxShadow: "0 2px 10px rgba(17, 24, 39, 0.22)" }),
     },
   };

@@ -5,7 +5,7 @@ import { button } from "./support/onboarding";
 test("with notifications denied, an alert is a banner that opens its request", async ({ server, open }) => {
   const [vendor, operator] = [await server.vendor(), await server.operator()];
   const request = await server.post(vendor);
-  const page = await open(vendor, "/vendor/alerts");
+  const page = await open(vendor, "/vendor/alerts", { viewport: { width: 700, height: 800 } });
   await expect(page.getByText("No alerts yet")).toBeVisible();
   await button(page, "Back").click();
 
@@ -16,6 +16,11 @@ test("with notifications denied, an alert is a banner that opens its request", a
   await expect(bell).toBeVisible();
   const { y, height } = (await bell.boundingBox())!;
   await expect.poll(async () => (await banner.boundingBox())!.y).toBeGreaterThan(y + height);
+  const besideIt = { x: 20, y: (await banner.boundingBox())!.y };
+  expect(besideIt.y).toBeLessThan(2 * (y + height));
+  expect(
+    await page.evaluate(({ x, y }) => !!document.elementFromPoint(x, y)?.closest("main"), besideIt),
+  ).toBe(true);
   await banner.click();
   await expect(page).toHaveURL(`/vendor/requests/${request.id}`);
 });

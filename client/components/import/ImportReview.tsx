@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import type { ImportRow } from "@shared/contract/imports";
 import {
   Button,
@@ -73,13 +74,13 @@ export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactEl
 
   const header = (
     <>
-      <Row>
-        <Icon name="file-text" color="muted" />
-        <Stack grow>
+      <Row between>
+        <Row style={styles.file}>
+          <Icon name="file-text" color="muted" />
           <Text variant="strong" numberOfLines={1}>
             {file.name}
           </Text>
-        </Stack>
+        </Row>
         <Button
           title="Start again"
           variant="plain"
@@ -164,3 +165,7 @@ export function ImportReview({ file, onFixed, onClose, onDone }: Props): ReactEl
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  file: { flexShrink: 1 },
+});

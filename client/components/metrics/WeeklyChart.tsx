@@ -76,6 +76,7 @@ export function WeeklyChart({ weeks, chosen, onChoose, style }: Props): ReactEle
   const slot = Math.max(NARROWEST_SLOT[useWide() ? "wide" : "touch"] * textScale, width / weeks.length);
   const perJob = TALLEST / Math.max(1, ...weeks.map(({ jobs }) => jobs));
   const separator = slot < DATE_WIDTH * textScale ? "\n" : " ";
+  const showNewest = (): void => scroller.current?.scrollToEnd({ animated: false });
 
   return (
     <Card roomy label="Jobs per week" style={style}>
@@ -85,8 +86,11 @@ export function WeeklyChart({ weeks, chosen, onChoose, style }: Props): ReactEle
       <ScrollView
         ref={scroller}
         horizontal
-        onLayout={({ nativeEvent }) => setWidth(Math.floor(nativeEvent.layout.width))}
-        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+        onLayout={({ nativeEvent }) => {
+          setWidth(Math.floor(nativeEvent.layout.width));
+          showNewest();
+        }}
+        onContentSizeChange={showNewest}
       >
         {weeks.map((week) => (
           <Touchable
