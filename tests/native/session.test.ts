@@ -59,17 +59,20 @@ test("the token is only in the keychain, and signing out clears the phone", asyn
 });
 
 test("without a network the banner shows and bidding is off, until the server answers again", async () => {
+  // An outage also takes the answers that are on their way.
+  let outage = false;
+  axios.interceptors.response.use((answer) => (outage ? Promise.reject(new Error("Network Error")) : answer));
   const request = await server.post(await server.vendor());
   await launch(await server.operator(), `courier://operator/requests/${request.id}`);
   await screen.findByRole("button", { name: "Place bid", disabled: false });
 
-  const outage = axios.interceptors.request.use(() => Promise.reject(new Error("Network Error")));
+  outage = true;
   act(() => handlers.network.forEach((tell) => tell({ isConnected: false })));
   await see(/^Offline/);
   expect(screen.getByRole("button", { name: "Place bid" })).toBeDisabled();
 
   // Android does not always tell of the network's return.
-  axios.interceptors.request.eject(outage);
+  outage = false;
   await screen.findByRole("button", { name: "Place bid", disabled: false });
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
