@@ -15,8 +15,7 @@ const playwright = (...args: string[]): Promise<boolean> =>
 
 async function checkTypes(): Promise<boolean> {
   const passes: boolean[] = [];
-  for (const project of [".", "server"])
-    passes.push(await check("typescript", ["-p", project], "tsc"));
+  for (const project of [".", "server"]) passes.push(await check("typescript", ["-p", project], "tsc"));
   return passes.every(Boolean);
 }
 

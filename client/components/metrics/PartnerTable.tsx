@@ -7,6 +7,7 @@ import { Button, Card, Divider, Row, Stack, Text, Touchable } from "@/components
 import { isStandingIn } from "@/components/QueryView";
 import { sizes } from "@/constants/theme";
 import { useProfile } from "@/contexts/SessionContext";
+import { useTheme } from "@/contexts/ThemeContext";
 import { formatRate } from "@/domain/figures";
 import { formatMoney, plural } from "@/domain/format";
 import { usePartners } from "@/hooks/useMetrics";
@@ -21,6 +22,7 @@ const WORDS = {
 
 function PartnerRow({ partner, onPress }: { partner: Partner; onPress: () => void }): ReactElement {
   const wide = useWide();
+  const stacked = useTheme().largeText && !wide;
   const jobs = plural(partner.jobs_delivered, "job");
   const onTime = formatRate(partner.on_time_rate);
   const sums = partner.money.map(({ amount, currency }) => formatMoney(amount, currency));
@@ -29,8 +31,8 @@ function PartnerRow({ partner, onPress }: { partner: Partner; onPress: () => voi
       aria-label={`${partner.business_name}: ${jobs}, ${onTime} on time, ${sums.join(" and ")}`}
       onPress={onPress}
     >
-      <Row gap="md" style={styles.row}>
-        <Stack gap="none" grow>
+      <Row gap={stacked ? "none" : "md"} style={[styles.row, stacked && styles.stacked]}>
+        <Stack gap="none" grow={!stacked}>
           <Text variant="small" bold numberOfLines={1}>
             {partner.business_name}
           </Text>
@@ -109,6 +111,7 @@ export function PartnerTable({ period, onChoose }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touch },
+  stacked: { flexDirection: "column", alignItems: "stretch" },
   cell: { width: "14%", textAlign: "right" },
   money: { flexShrink: 0, textAlign: "right" },
   wideMoney: { width: "28%" },
