@@ -31,6 +31,7 @@ const attachQuery = prepared((db) => {
     on conflict do nothing
     returning request_id, lat, lng, accuracy_m, recorded_at`);
   // This statement's own rows are not yet visible in the table, so the check is against earlier ones only.
+  // `offset 0` keeps it a look-up for each row, where a join could read every job's pings.
   return db
     .with(jobs, stored)
     .selectDistinctOn([sql`request_id`], {
@@ -44,7 +45,7 @@ const attachQuery = prepared((db) => {
     .from(sql`stored join jobs on jobs.id = stored.request_id`)
     .where(
       sql`not exists (select from location_pings newer
-        where newer.request_id = stored.request_id and newer.recorded_at > stored.recorded_at)`,
+        where newer.request_id = stored.request_id and newer.recorded_at > stored.recorded_at offset 0)`,
     )
     .orderBy(sql`request_id, recorded_at desc`);
 });
@@ -69,14 +70,12 @@ const newestQuery = prepared((db) =>
   db
     .select({
       ping: pick(locationPings, PING_FIELDS),
-      ping_count:
-        sql`(select count(*) from location_pings every where every.request_id = ${slot("requestId")})`.mapWith(
-          Number,
-        ),
+      ping_count: sql`count(*) over ()`.mapWith(Number),
     })
     .from(locationPings)
     .where(eq(locationPings.request_id, slot("requestId")))
-    .orderBy(desc(locationPings.recorded_at), desc(locationPings.id))
+    // An order that the index on time cannot give, or it could be walked through every job's pings.
+    .orderBy(sql`${locationPings.recorded_at} desc nulls last`, desc(locationPings.id))
     .limit(1),
 );
 
