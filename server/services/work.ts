@@ -36,9 +36,19 @@ export async function transact<T>(context: Context, act: (work: Work) => Promise
  */
 export type Write<Ids extends string[]> = (work: Work) => Promise<Ids | Refusal>;
 
-export interface Attempt {
+interface Key {
   account_id: string;
   key: string;
+  /** What an earlier call under this key came to. */
+  earlier: Outcome | undefined;
+}
+
+/** Apart from the write, so that it can share a round trip with the call's other checks. */
+export async function lookUpKey({ database }: Context, account_id: string, key: string): Promise<Key> {
+  return { account_id, key, earlier: await findOutcome(database.db, account_id, key) };
+}
+
+interface Attempt extends Key {
   /** A digest of the call, to tell a retry from another call under the same key. */
   fingerprint: string;
 }
@@ -54,15 +64,13 @@ function isFinal({ body }: Refusal): boolean {
 
 async function settle(context: Context, attempt: Attempt, write: Write<string[]>): Promise<Outcome> {
   const { db } = context.database;
-  const earlier = (): Promise<Outcome | undefined> => findOutcome(db, attempt.account_id, attempt.key);
   const stamped = (result: string[] | Refusal): Attempt & Outcome & { created_at: string } => ({
     ...attempt,
     ...toOutcome(result),
     created_at: iso(context.clock()),
   });
 
-  const replay = await earlier();
-  if (replay) return replay;
+  if (attempt.earlier) return attempt.earlier;
   try {
     return await transact(context, async (work) => {
       const outcome = stamped(await write(work));
@@ -77,13 +85,13 @@ async function settle(context: Context, attempt: Attempt, write: Write<string[]>
       });
     }
     // Whichever of two simultaneous calls with one key stored its outcome first answers for both.
-    const outcome = await earlier();
+    const outcome = await findOutcome(db, attempt.account_id, attempt.key);
     if (!outcome) throw error;
     return outcome;
   }
 }
 
-/** Every write goes through here: look up its key, act, store the outcome, commit, publish. */
+/** Every write goes through here: replay its key's outcome, or else act, store the outcome, commit, publish. */
 export async function writeOnce<Ids extends string[]>(
   context: Context,
   attempt: Attempt | null,

@@ -6,7 +6,7 @@ import { Refusal, unauthenticated } from "../../refusal";
 import type { Context, Viewer } from "../../services/context";
 import { identify, type Caller } from "../../services/sessions";
 import type { Throttle } from "../../services/throttle";
-import { writeOnce, type Write } from "../../services/work";
+import { lookUpKey, writeOnce, type Write } from "../../services/work";
 import { bodyReader, parse, readClockError, readIdempotencyKey, readParams } from "./input";
 
 /** A call that has passed its route's access rule, limits and schemas. */
@@ -68,18 +68,19 @@ export function createRegistry(router: Router, context: Context, throttle: Throt
     router[route.method](route.path, async (request, response) => {
       const arrived = context.clock();
       const caller = await admit(context, route, request);
-      if (caller && route.method !== "get") await throttle.spend(rate, caller.accountId);
+      const writer = route.method === "get" ? undefined : caller?.accountId;
+      const sentKey = writer && readIdempotencyKey(request);
+      const [key] = await Promise.all([
+        sentKey && lookUpKey(context, writer, sentKey),
+        writer && throttle.spend(rate, writer),
+      ]);
       const params = readParams(request);
       const query = route.query && parse(route.query, request.query);
       const body = await readBody?.(request, response);
       const file = request.file?.buffer;
 
       function write<Ids extends string[]>(act: Write<Ids>): Promise<Ids> {
-        const key = readIdempotencyKey(request);
-        const attempt =
-          caller && key
-            ? { account_id: caller.accountId, key, fingerprint: fingerprintOf(route, params, body, file) }
-            : null;
+        const attempt = key ? { ...key, fingerprint: fingerprintOf(route, params, body, file) } : null;
         return writeOnce(context, attempt, act);
       }
 
