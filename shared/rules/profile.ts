@@ -43,6 +43,20 @@ function isTimeZone(name: string): boolean {
   }
 }
 
+const REGIONS = "Europe America Asia Africa Australia Pacific Atlantic Indian".split(" ");
+
+/** Takes a zone's name in any case, or just its city: "new york". */
+function zoneNamed(typed: string): string {
+  if (isTimeZone(typed) && /[a-z]/.test(typed)) return typed;
+  const name = typed
+    .toLowerCase()
+    .replaceAll(" ", "_")
+    .replace(/(^|[/_])[a-z]/g, (start) => start.toUpperCase());
+  return (
+    [name, typed.toUpperCase(), ...REGIONS.map((region) => `${region}/${name}`)].find(isTimeZone) ?? typed
+  );
+}
+
 export const profileFields = z.object({
   role: z.enum(ROLES, { error: "Choose Vendor or Operator." }),
   display_name: text(LIMITS.nameLength, "Enter your name."),
@@ -50,7 +64,12 @@ export const profileFields = z.object({
   phone: e164,
   base_city: text(LIMITS.nameLength, "Enter your base city."),
   vehicle_type: z.enum(VEHICLES, { error: "Choose bike, car, van or truck." }).nullish(),
-  time_zone: z.string().trim().refine(isTimeZone, "Enter a time zone like Europe/London.").optional(),
+  time_zone: z
+    .string()
+    .trim()
+    .overwrite(zoneNamed)
+    .refine(isTimeZone, "Enter a time zone like Europe/London.")
+    .optional(),
   currency: z
     .string()
     .trim()

@@ -26,12 +26,12 @@ test("the profile can be edited, but never its role, and leaving asks before los
   await page.getByRole("radio", { name: "Bike" }).click();
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
-  await field(page, "Time zone").fill("London");
+  await field(page, "Time zone").fill("Leeds");
   await button(page, "Save").click();
   await expect(page.getByRole("alert")).toHaveText(/like Europe\/London/);
   await expectAccessible(page);
   await screenshot(page, "edit-profile");
-  await field(page, "Time zone").fill("Europe/Dublin");
+  await field(page, "Time zone").fill("dublin");
   await button(page, "Save").click();
 
   await expect(page).toHaveURL("/operator/account");

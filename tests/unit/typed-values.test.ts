@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { decimalsProblem, readAmount } from "@shared/rules/money";
 import { formatPhone, readPhone } from "@shared/rules/phone";
+import { profileFields } from "@shared/rules/profile";
 
 describe("an amount", () => {
   test.each([
@@ -64,4 +65,17 @@ test.each([
 ])("the phone %s is shown as %s, and reads back the same abroad", (e164, shown) => {
   expect(formatPhone(e164)).toBe(shown);
   expect(readPhone(shown, "JP").value).toBe(e164);
+});
+
+test.each([
+  ["Europe/Isle_of_Man", "Europe/Isle_of_Man"],
+  ["europe/london", "Europe/London"],
+  ["EUROPE/LONDON", "Europe/London"],
+  [" new york ", "America/New_York"],
+  ["Kolkata", "Asia/Kolkata"],
+  ["utc", "UTC"],
+  ["Leeds", undefined],
+  ["+02:00", undefined],
+])("the time zone “%s” is %s", (typed, zone) => {
+  expect(profileFields.shape.time_zone.safeParse(typed).data).toBe(zone);
 });
