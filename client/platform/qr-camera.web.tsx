@@ -11,7 +11,11 @@ async function scan(
 ): Promise<void> {
   const { default: decode } = await import("jsqr");
   const stream = await navigator.mediaDevices.getUserMedia({ video: { facingMode: "environment" } });
+  const release = (): void => stream.getTracks().forEach((track) => track.stop());
+  // At once, so that the camera is free if the scanner is opened again.
+  signal.addEventListener("abort", release);
   try {
+    signal.throwIfAborted();
     const canvas = document.createElement("canvas");
     const frame = canvas.getContext("2d", { willReadFrequently: true });
     video.srcObject = stream;
@@ -25,7 +29,7 @@ async function scan(
       await new Promise((resolve) => setTimeout(resolve, FRAME_INTERVAL));
     }
   } finally {
-    for (const track of stream.getTracks()) track.stop();
+    release();
   }
 }
 

@@ -75,15 +75,15 @@ test("each refusal of an accept has its own message, and the list refreshes unde
   const page = await open(vendor, path, deaf);
   const dialog = page.getByRole("dialog");
   const accept = async (price: string, meanwhile: () => Promise<unknown>) => {
+    await page.route("**/accept", (call) => meanwhile().then(() => call.continue()), { times: 1 });
     await button(page, new RegExp(`^Accept ${price} from`)).click();
-    await meanwhile();
     await button(page, `Accept ${price}`).click();
   };
 
   await accept("£18.50", () => lowest.operator.ok(routes.withdrawBid, { params: { id: lowest.bid.id } }));
   await expect(dialog.getByText("This bid is no longer available", { exact: true })).toBeVisible();
   await expect(page.getByText("Aire Valley Vans")).toHaveCount(0);
-  await screenshot(page, "refused");
+  await screenshot(page, "accept-refused");
   await button(page, "Back to the bids").click();
 
   await accept("£27.00", async () => {

@@ -1,5 +1,5 @@
 import type { Locator } from "@playwright/test";
-import { rm } from "node:fs/promises";
+import { rename, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import sharp from "sharp";
@@ -20,14 +20,15 @@ test.use({
 });
 test.afterAll(() => rm(VIEW, { force: true }));
 
-/** Chromium's fake camera reads its file each time it is opened. */
+/** Chromium's fake camera reads its file each time it is opened, and crashes if that file changes under it. */
 async function holdUp(picture: Buffer) {
   await sharp(picture)
     .resize(400)
     .rotate(8, { background: "white" })
     .resize(640, 480, { fit: "contain", background: "gray" })
     .jpeg()
-    .toFile(VIEW);
+    .toFile(`${VIEW}.next`);
+  await rename(`${VIEW}.next`, VIEW);
 }
 
 test("QR codes are scanned and proved with no signal, and the wrong one spends no try", async ({

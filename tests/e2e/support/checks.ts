@@ -25,13 +25,12 @@ export async function expectAccessible(page: Page) {
 }
 
 const VIEWS = [
-  { width: 320, height: 640, colorScheme: "light" },
-  { width: 390, height: 844, colorScheme: "light" },
-  { width: 390, height: 844, colorScheme: "dark" },
-  { width: 1280, height: 844, colorScheme: "light" },
-] as const;
+  { width: 320, height: 640 },
+  { width: 390, height: 844 },
+  { width: 1280, height: 844 },
+].flatMap((size) => (["light", "dark"] as const).map((colorScheme) => ({ ...size, colorScheme })));
 
-/** With SCREENSHOTS set to a folder, saves the screen there at each size and theme. Otherwise does nothing. */
+/** With SCREENSHOTS set to a folder, saves the screen there at each size and theme, and has axe check both themes. */
 export async function screenshot(page: Page, name: string) {
   const folder = process.env.SCREENSHOTS;
   if (!folder) return;
@@ -42,6 +41,7 @@ export async function screenshot(page: Page, name: string) {
     // Lists measure their rows again over the next frames, and nothing tells when they are done.
     await page.waitForTimeout(400);
     await page.screenshot({ path: `${folder}/${name}-${width}-${colorScheme}.png` });
+    if (width === before.width) await expectAccessible(page);
   }
   await page.setViewportSize(before);
   await page.emulateMedia({ colorScheme: "light" });
