@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius, sizes, spacing } from "@/constants/theme";
 import { useTheme } from "@/contexts/ThemeContext";
@@ -18,8 +18,14 @@ interface Props<Value> {
 /** One choice among a few. */
 export function Chips<Value>({ label, options, value, onChange, compact }: Props<Value>): ReactElement {
   const { colors } = useTheme();
+  const [wrapped, setWrapped] = useState(false);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={styles.group}
+      onLayout={({ nativeEvent }) => setWrapped(nativeEvent.layout.height > 2 * sizes.touch)}
+    >
       {options.map((option) => {
         const chosen = option.value === value;
         return (
@@ -41,6 +47,7 @@ export function Chips<Value>({ label, options, value, onChange, compact }: Props
           </Touchable>
         );
       })}
+      {wrapped && <View style={styles.rest} />}
     </View>
   );
 }
@@ -56,5 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   filling: { flexGrow: 1, paddingHorizontal: spacing.xs + 2 },
+  // Takes most of the last row's spare room: a lone chip stretched across it would look like a button.
+  rest: { flexGrow: 10, marginLeft: -spacing.sm },
   compact: { paddingHorizontal: spacing.lg },
 });

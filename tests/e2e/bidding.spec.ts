@@ -124,7 +124,7 @@ test("Acceptance check 4: Second bid blocked", async ({ server, open }) => {
 
 test("an Operator withdraws, bids again, and finds every bid in My Bids", async ({ server, open }) => {
   const { vendor, request, lowest } = await threeBids(server);
-  await server.job("awarded", {
+  await server.job("cancelled", {
     vendor,
     operator: lowest.operator,
     request: { description: "Display stand" },
@@ -144,7 +144,7 @@ test("an Operator withdraws, bids again, and finds every bid in My Bids", async 
   await page.getByRole("tab", { name: "My Bids" }).click();
   await expect(requestCard(page)).toHaveText([
     /Pending.*You bid £1,250\.00/,
-    /Display stand.*Accepted/,
+    /Display stand.*Accepted.*· Cancelled/,
     /Withdrawn.*You bid £18\.50/,
   ]);
   await expect(page.getByRole("group", { name: "Your bids in all" })).toHaveText("1Pending1Won0Lost");

@@ -30,7 +30,7 @@ export function JobOutcome({ job: { request, pending } }: { job: JobRun }): Reac
   const cancelled = status === "cancelled";
   const hint = [
     `“${cancelled ? request.cancel_reason : request.failure_reason}”`,
-    !cancelled && pending.length > 0 && "The report is saved, and is sent as soon as you have signal.",
+    !cancelled && pending.length > 0 && "The report is saved, and is sent as soon as the signal allows.",
     mayHoldParcel && `If you have the parcel, agree its return with ${vendor.business_name}.`,
   ];
   return (

@@ -22,14 +22,14 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
   if (move.verified) {
     return brief ? (
       <Notice tone="success" icon="shield" title={`${capitalize(handover)} code verified.`}>
-        It is sent as soon as you have signal.
+        It is sent as soon as the signal allows.
       </Notice>
     ) : (
       <StepCard
         icon="shield"
         tone="success"
         title="Code verified"
-        hint="The QR is genuine. The delivery is saved, and is sent as soon as you have signal."
+        hint="The QR is genuine. The delivery is saved, and is sent as soon as the signal allows."
       />
     );
   }
@@ -40,7 +40,7 @@ export function SavedCode({ job, handover, move, brief }: Props): ReactElement {
       <Text variant="small" tone={brief ? "warning" : undefined} bold>
         {spelled(move.code ?? "")}
       </Text>
-      {`${brief ? ` at the ${handover}` : ""}. Read it back to the ${HOLDERS[handover]}. It is checked as soon as you have signal.`}
+      {`${brief ? ` at the ${handover}` : ""}. Read it back to the ${HOLDERS[handover]}. It is checked as soon as the signal allows.`}
     </>
   );
   const actions = (

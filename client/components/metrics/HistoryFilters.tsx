@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Partner, WeekBar } from "@shared/contract/metrics";
 import { ENDED_STATUSES, type Status } from "@shared/rules/lifecycle";
 import { LIMITS } from "@shared/rules/limits";
@@ -15,9 +15,6 @@ export interface Filters {
   partner?: Partner;
 }
 
-/** In a narrower window the chips wrap, and a stretched last one would look like a button. */
-const ONE_ROW_FROM = 375;
-
 export const NO_FILTERS: Filters = { search: "" };
 
 export function isFiltered({ search, status, week, partner }: Filters): boolean {
@@ -32,7 +29,6 @@ interface Props {
 }
 
 export function HistoryFilters({ value, onChange, children }: Props): ReactElement {
-  const { width } = useWindowDimensions();
   const isVendor = useProfile().role === "vendor";
   // A request that expires never had an Operator.
   const outcomes = ENDED_STATUSES.filter((status) => isVendor || status !== "expired");
@@ -72,7 +68,6 @@ export function HistoryFilters({ value, onChange, children }: Props): ReactEleme
         <View style={styles.outcomes}>
           <Chips<Status | undefined>
             label="Outcome"
-            compact={width < ONE_ROW_FROM}
             options={[
               { value: undefined, label: "All" },
               ...outcomes.map((status) => ({ value: status, label: STATUS_LOOK[status].label })),

@@ -22,7 +22,7 @@ function NextUp({ job }: { job: Job }): ReactElement {
       <Text variant="small" color={refusal ? "danger" : "muted"}>
         {refusal
           ? "A step was refused. Open the job to put it right."
-          : `${plural(pending.length, "step")} will be sent as soon as you have signal.`}
+          : `${plural(pending.length, "step")} will be sent as soon as the signal allows.`}
       </Text>
     );
   }

@@ -6,7 +6,7 @@ import type { OwnBid } from "@shared/contract/bids";
 import { Button, Card, EmptyState, List, Row, Stack, Text } from "@/components";
 import { RequestCard } from "@/components/request/RequestCard";
 import { bidStatusIn } from "@/domain/bid-marks";
-import { BID_STATUS_LOOK } from "@/domain/status";
+import { BID_STATUS_LOOK, STATUS_LOOK } from "@/domain/status";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFormat } from "@/hooks/useFormat";
 import { usePagedList } from "@/hooks/usePagedList";
@@ -80,6 +80,7 @@ function BidCard({ bid, onPress }: { bid: OwnBid; onPress: () => void }): ReactE
           {format.money(bid.amount, bid.request.currency)}
         </Text>
         {` · ${format.dayTime(bid.created_at)}`}
+        {status === "accepted" && ` · ${STATUS_LOOK[bid.request.status].label}`}
       </Text>
     </RequestCard>
   );

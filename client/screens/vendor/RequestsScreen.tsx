@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { routes } from "@shared/contract";
 import type { DeliveryRequest } from "@shared/contract/views";
 import { LIMITS } from "@shared/rules/limits";
 import { Button, Chips, EmptyState, HomeHeading, List, Row, SearchField, Text } from "@/components";
 import { Countdown } from "@/components/award/Countdown";
 import { RequestCard } from "@/components/request/RequestCard";
+import { spacing } from "@/constants/theme";
 import { useProfile } from "@/contexts/SessionContext";
 import { joinParts } from "@/domain/format";
 import { groupRequests, GROUPS, lastClose } from "@/domain/request-groups";
@@ -22,7 +24,7 @@ const GROUP_OPTIONS = [{ value: null, label: "All" }, ...GROUPS];
 function LastLine({ request }: { request: DeliveryRequest }): ReactElement {
   const deciding = useStatus(request) === "open" && Boolean(request.bid_count);
   return (
-    <Row between wrap gap="xs">
+    <Row between wrap gap="xs" style={styles.lastLine}>
       <Text variant="small" color="muted" numberOfLines={1}>
         {joinParts(["For", request.recipient_name], " ")}
       </Text>
@@ -107,3 +109,7 @@ export function RequestsScreen(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  lastLine: { columnGap: spacing.lg },
+});
