@@ -1,7 +1,8 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { routes } from "@shared/contract";
 import { DAY } from "@shared/rules/time";
 import { purgeOldData } from "../../server/services/schedule";
+import { lookUpKey, writeOnce } from "../../server/services/work";
 import { serverForFile } from "../support/file-server";
 
 const server = await serverForFile();
@@ -52,4 +53,14 @@ test("a refusal is replayed as it was, and no outcome holds a secret", async () 
   expect((await operator.call(routes.move, early)).text).toBe(refusal.text);
   const stored = JSON.stringify(await server.sql("select ids, error from write_outcomes"));
   expect(stored).not.toMatch(/\+44|\/pass\/|"\d{4}"/);
+});
+
+test("a retry is answered from its key, before any rule runs", async () => {
+  const { id } = await server.vendor();
+  const write = vi.fn(async () => ["made"]);
+  for (let sent = 0; sent < 2; sent++) {
+    const attempt = { ...(await lookUpKey(server.context, id, "once")), fingerprint: "the same call" };
+    expect(await writeOnce(server.context, attempt, write)).toEqual(["made"]);
+  }
+  expect(write).toHaveBeenCalledOnce();
 });
