@@ -10,6 +10,8 @@ const choose = (page: Page, name: string) => page.getByRole("radio", { name, exa
 const ownBid = (page: Page) => page.getByRole("group", { name: "Your bid", exact: true });
 const northOfLeeds = (km: number) => ({ lat: LEEDS.lat + km / 111.2, lng: LEEDS.lng });
 
+test.use({ serviceWorkers: "allow" });
+
 test("Acceptance check 2: Marketplace radius", async ({ server, open }) => {
   const vendor = await server.vendor();
   await server.post(vendor);

@@ -127,8 +127,7 @@ test("a row that goes stale before it is posted stops them all, and is shown", a
 test("a file in a chosen alphabet posts once, though the first answer is lost", async ({ server, open }) => {
   const vendor = await server.vendor();
   const page = await open(vendor, "/vendor/import", {
-    serviceWorkers: "block",
-    tolerate: /ERR_FAILED|Service Worker/,
+    tolerate: /ERR_FAILED/,
   });
   const polish = { ...LINE, description: "Książki", recipient_name: "Paweł Woźniak" };
   await chooseFile(page, iconv.encode(csvOf([polish]), "windows-1250"));

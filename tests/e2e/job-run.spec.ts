@@ -6,6 +6,8 @@ import { button, field } from "./support/onboarding";
 
 test.use({ viewport: { width: 360, height: 720 } });
 
+test.use({ serviceWorkers: "allow" });
+
 test("five jobs are listed by what is due next, and one is run step by step", async ({ server, open }) => {
   const [vendor, operator] = await Promise.all([server.vendor(), server.operator()]);
   const job = (status: "awarded" | "in_transit", description: string, request = {}, bid = {}) =>

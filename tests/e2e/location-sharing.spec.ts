@@ -16,6 +16,8 @@ async function halfAMinute(server: TestServer, page: Page) {
   await page.clock.fastForward(30 * SECOND);
 }
 
+test.use({ serviceWorkers: "allow" });
+
 test("Acceptance check 8: Offline pings", async ({ server, open }) => {
   const { vendor, operator, request } = await server.job("in_transit");
   const page = await open(operator, `/operator/jobs/${request.id}`, {
@@ -64,7 +66,7 @@ test("ten pings that meet a 503 all arrive later", async ({ server, open }) => {
   const page = await open(operator, "/operator/jobs", {
     at: LEEDS,
     serviceWorkers: "block",
-    tolerate: /status of 503|Service Worker registration blocked/,
+    tolerate: /status of 503/,
     before: (fresh) =>
       fresh.route(
         "**/pings",

@@ -8,6 +8,8 @@ import { button, signIn } from "./support/onboarding";
 
 test.use({ viewport: { width: 360, height: 720 } });
 
+test.use({ serviceWorkers: "allow" });
+
 test("a job run wholly offline across restarts is on time, though it is sent late", async ({
   server,
   open,
@@ -152,7 +154,7 @@ test("waiting moves outlast lost answers, a lock, a cleared photo and an ended s
   const page = await open(operator, `/operator/jobs/${request.id}`, {
     at: LEEDS,
     serviceWorkers: "block",
-    tolerate: /Service Worker registration blocked|net::ERR_FAILED/,
+    tolerate: /net::ERR_FAILED/,
     before: (fresh) => fresh.clock.install(),
   });
   await takeProofPhoto(page);

@@ -10,6 +10,8 @@ async function saved(page: Page, text: string) {
   await expect.poll(() => page.evaluate(() => localStorage.getItem("query-cache"))).toContain(text);
 }
 
+test.use({ serviceWorkers: "allow" });
+
 test("after a cold start with no network, a Vendor still has the list and an active job's codes", async ({
   server,
   open,

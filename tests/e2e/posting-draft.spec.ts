@@ -25,8 +25,7 @@ test("a draft and its photo survive a restart, and the photo arrives small and u
 }) => {
   const vendor = await server.vendor();
   const page = await open(vendor, posting.POST, {
-    serviceWorkers: "block",
-    tolerate: /ERR_FAILED|Service Worker/,
+    tolerate: /ERR_FAILED/,
   });
   await posting.fillRoute(page);
   await posting.next(page);
@@ -62,8 +61,7 @@ test("a draft and its photo survive a restart, and the photo arrives small and u
 test("a double tap, and a retry after a lost answer and a restart, post once", async ({ server, open }) => {
   const vendor = await server.vendor();
   const page = await open(vendor, posting.POST, {
-    serviceWorkers: "block",
-    tolerate: /ERR_FAILED|Service Worker/,
+    tolerate: /ERR_FAILED/,
   });
   await posting.fillWizard(page);
   await page.route("**/requests", async (route) => {

@@ -13,6 +13,7 @@ import { button } from "./support/onboarding";
 const VIEW = join(tmpdir(), `courier-camera-${process.pid}.mjpeg`);
 
 test.use({
+  serviceWorkers: "allow",
   launchOptions: {
     executablePath: findChromium(),
     args: ["--use-fake-device-for-media-stream", `--use-file-for-fake-video-capture=${VIEW}`],

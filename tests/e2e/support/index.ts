@@ -49,6 +49,7 @@ interface Fixtures {
 
 /** Chromium logs every answer that is not a success, though a refusal is the app working. */
 const REFUSAL = /^Failed to load resource: the server responded with a status of 4/;
+const NO_WORKER = "Service Worker registration blocked by Playwright";
 const LOST_CONNECTION = /^Failed to load resource: net::|^WebSocket connection to/;
 
 /** A test fails if a page throws, logs an error, or asks anything of another host. */
@@ -77,7 +78,10 @@ export const test = base.extend<Fixtures>({
 
       let wasCut = false;
       const expected = (text: string) =>
-        REFUSAL.test(text) || (wasCut && LOST_CONNECTION.test(text)) || tolerate?.test(text);
+        REFUSAL.test(text) ||
+        text === NO_WORKER ||
+        (wasCut && LOST_CONNECTION.test(text)) ||
+        tolerate?.test(text);
       context.on("console", (message: ConsoleMessage) => {
         const loud = message.type() === "error" || message.type() === "warning";
         if (loud && !expected(message.text()))

@@ -25,7 +25,7 @@ module.exports = class extends TestEnvironment {
       this.timers.push(setTimeout(...given));
       return this.timers.at(-1);
     };
-    this.server = await startServer();
+    this.server = await startServer({ source: "borrowed" });
     this.global.outside = { server: this.server, photo: await photoBytes(), WebSocket, FormData, Blob };
   }
 
