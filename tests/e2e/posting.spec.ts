@@ -117,7 +117,7 @@ test("each fault is named at its field, and every way to set a pin works", async
 });
 
 test("a server's refusal opens the step that holds the field", async ({ server, open }) => {
-  const page = await open(await server.vendor(), POST, {});
+  const page = await open(await server.vendor(), POST);
   await fillWizard(page);
   await page.route("**/requests", (route) => {
     server.clock.advance(HOUR);
