@@ -35,11 +35,11 @@ const AS_IT_STOOD = sql`jsonb_populate_record(request, case
 
 // One statement sees one moment, so a request that moves during the check is never misjudged.
 // Every entry since the last edit is held against the request: a later entry would seal a change made before it.
+// The batch is an array, because a join to it would be planned as a walk from the first request.
 const checkBatch = (db: Db, after: string | undefined): Promise<{ rows: Checked[] }> =>
   db.execute<Checked>(sql`
     select request.id, request.reference, log.*
-    from (select id from requests ${after ? sql`where id > ${after}` : sql``} order by id limit ${BATCH}) as batch
-    join requests as request using (id)
+    from requests as request
     cross join lateral (
       select count(*)::int as entries,
         min(position) filter (where fault is not null) as entry,
@@ -58,6 +58,7 @@ const checkBatch = (db: Db, after: string | undefined): Promise<{ rows: Checked[
         window chain as (order by position)
       ) as entries
     ) as log
+    where request.id = any(array(select id from requests ${after ? sql`where id > ${after}` : sql``} order by id limit ${BATCH}))
     order by request.id`);
 
 /** Checks every request's hash chain, and its entries against the request as it now stands. */

@@ -1,6 +1,7 @@
 import type { PoolClient } from "pg";
 import { expect, test } from "vitest";
 import { routes } from "@shared/contract";
+import { checkLogs } from "../../server/storage/log-check";
 import { serverForFile } from "../support/file-server";
 import { LEEDS } from "../support/world";
 
@@ -52,4 +53,23 @@ test("a statement planned while the tables are small reads no fast-growing one w
     readWhole(plan).map((name) => `${name}: ${statement}`),
   );
   expect(faults.filter((fault) => FAST_GROWING.test(fault))).toEqual([]);
+});
+
+test("checking the logs reads each request a few times, however many batches it takes", async () => {
+  const requests = Array(1500).fill(server.requestBody());
+  await (await server.vendor()).ok(routes.postBatch, { body: { requests } });
+  await server.sql("analyze");
+  const read = await server.context.database.transaction(async (tx) => {
+    const soFar = async () => {
+      const { rows } = await tx.$client.query(
+        "select seq_tup_read + idx_tup_fetch as read from pg_stat_xact_user_tables where relname = 'requests'",
+      );
+      return Number(rows[0].read);
+    };
+    const before = await soFar();
+    await checkLogs(tx, () => {});
+    return (await soFar()) - before;
+  });
+  expect(read).toBeGreaterThan(requests.length);
+  expect(read).toBeLessThan(4 * requests.length);
 });
