@@ -45,6 +45,12 @@ export type World = ReturnType<typeof worldAt>;
 /** Arranges users, requests and jobs through the API of any running server. */
 export function worldAt(url: string, now: () => number = Date.now) {
   const fromNow = (ms: number) => iso(now() + ms);
+  /** From one reading of the clock, so that they are exactly as far apart as stated. */
+  function timesFromNow<Name extends string>(offsets: Record<Name, number>) {
+    const start = now();
+    const times = Object.entries<number>(offsets).map(([name, ms]) => [name, iso(start + ms)]);
+    return Object.fromEntries(times) as Record<Name, string>;
+  }
 
   async function user(role: Role, fields: Fields = {}): Promise<User> {
     const email = `${role}-${randomUUID()}@example.com`;
@@ -63,8 +69,7 @@ export function worldAt(url: string, now: () => number = Date.now) {
     dropoff_lng: BRADFORD.lng,
     size: "M",
     description: "Two boxes of books",
-    pickup_from: fromNow(HOUR),
-    deliver_by: fromNow(3 * HOUR),
+    ...timesFromNow({ pickup_from: HOUR, deliver_by: 3 * HOUR }),
     budget: 25,
     recipient_name: "Noor Haddad",
     recipient_phone: "+441632960001",
@@ -73,8 +78,7 @@ export function worldAt(url: string, now: () => number = Date.now) {
 
   const bidBody = (fields: Fields = {}) => ({
     amount: 18.5,
-    pickup_eta: fromNow(HOUR),
-    delivery_eta: fromNow(2 * HOUR),
+    ...timesFromNow({ pickup_eta: HOUR, delivery_eta: 2 * HOUR }),
     request_version: 1,
     ...fields,
   });
